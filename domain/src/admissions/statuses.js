@@ -1,0 +1,6 @@
+export const APPLICATION_STATUSES = ['submitted', 'contacted', 'approved', 'rejected'];
+
+/** The statuses that await a decision. The other two are final. */
+export const PENDING_STATUSES = ['submitted', 'contacted'];
+
+export const isApplicationPending = ({ status }) => PENDING_STATUSES.includes(status);

@@ -1,0 +1,32 @@
+import { countDaysBetween } from '../dates.js';
+
+export const INSTRUCTOR_EDIT_WINDOW_DAYS = 7;
+
+/** Guardians are notified of a row once it has been unchanged for this long. */
+export const NOTIFICATION_DELAY_MS = 20_000;
+
+/** Returns why `role` cannot mark a class held on `date`, as an `errorCode`, or null. */
+export const getMarkRefusal = ({ date, today, role }) => {
+    if (date > today) {
+        return 'futureAttendance';
+    }
+    const isLocked = countDaysBetween(date, today) > INSTRUCTOR_EDIT_WINDOW_DAYS;
+    return isLocked && role !== 'operator' ? 'attendanceLocked' : null;
+};
+
+/**
+ * Returns whether `mark` replaces the mark on `row`. `markedAt` is the tap time capped at the
+ * server's time. Two capped marks can share it, so the uncapped `tappedAt` orders those.
+ */
+export const isNewerMark = (mark, row) => {
+    if (row.markedAt === null) {
+        return true;
+    }
+    return mark.markedAt === row.markedAt
+        ? mark.tappedAt > row.tappedAt
+        : mark.markedAt > row.markedAt;
+};
+
+/** Returns whether `row` already holds `mark`, as it does when a response was lost. */
+export const isRedeliveredMark = (mark, row) =>
+    mark.markedBy === row.markedBy && mark.tappedAt === row.tappedAt && mark.state === row.state;

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import {
+    academyInputSchema,
+    createTextSchema,
+    idSchema,
+    MAX_NAME_LENGTH,
+    nameSchema,
+    noteSchema,
+    timeSchema,
+    weekdaySchema,
+} from '../fields.js';
+
+export const MIN_CAPACITY = 1;
+export const MAX_CAPACITY = 100;
+
+const MAX_CLASSES_PER_CALL = 100;
+
+const classFields = {
+    title: nameSchema,
+    program: nameSchema,
+    instructorId: idSchema,
+    start: timeSchema,
+    end: timeSchema,
+    room: createTextSchema(MAX_NAME_LENGTH).default(''),
+    capacity: z
+        .int('invalidCapacity')
+        .min(MIN_CAPACITY, 'invalidCapacity')
+        .max(MAX_CAPACITY, 'invalidCapacity'),
+    planNote: noteSchema.default(''),
+};
+
+const endAfterStartCheck = z.refine(({ start, end }) => start < end, {
+    path: ['end'],
+    error: 'endBeforeStart',
+});
+
+export const classSessionSchema = z
+    .object({ ...classFields, id: idSchema, weekday: weekdaySchema })
+    .check(endAfterStartCheck);
+
+/** The edit sheet creates one class for each of `weekdays`. */
+export const classFormSchema = z
+    .object({ ...classFields, weekdays: z.array(weekdaySchema).min(1, 'weekdayRequired') })
+    .check(endAfterStartCheck);
+
+export const saveClassSessionsSchema = academyInputSchema.extend({
+    classSessions: z.array(classSessionSchema).min(1).max(MAX_CLASSES_PER_CALL, 'tooMany'),
+});
+
+export const deleteClassSessionSchema = academyInputSchema.extend({ classId: idSchema });
