@@ -1,0 +1,13 @@
+import { getAcademyByJoinCodeSchema } from '@madang/domain/academies/schemas';
+
+import { defineCallable, PUBLIC } from '../core/defineCallable.js';
+import { requireAcademyByJoinCode } from './joinCodes.js';
+
+export const getAcademyByJoinCode = defineCallable({
+    access: PUBLIC,
+    schema: getAcademyByJoinCodeSchema,
+    handle: async ({ joinCode }, context) => {
+        const { name, programs } = await requireAcademyByJoinCode(context, joinCode);
+        return { name, programs };
+    },
+});

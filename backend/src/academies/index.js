@@ -1,0 +1,2 @@
+export { getAcademyByJoinCode } from './getAcademyByJoinCode.js';
+export { registerAcademy } from './registerAcademy.js';

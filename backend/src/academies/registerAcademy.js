@@ -1,0 +1,44 @@
+import { registerAcademySchema } from '@madang/domain/academies/schemas';
+import { getCurrentInstant } from '@madang/domain/dates';
+import { createMember } from '@madang/domain/members/member';
+
+import { writeAuditLog } from '../core/auditLog.js';
+import { defineCallable, SIGNED_IN } from '../core/defineCallable.js';
+import { runIdempotentCreate } from '../core/transactions.js';
+import { generateUnusedJoinCode } from './joinCodes.js';
+
+export const registerAcademy = defineCallable({
+    access: SIGNED_IN,
+    schema: registerAcademySchema,
+    handle: (input, context) => {
+        const { id: academyId, name, programs } = input;
+        const target = { academyId, collection: 'academies', id: academyId, input };
+
+        return runIdempotentCreate(context, target, async (scope) => {
+            const { db, clock, caller, transaction } = scope;
+            const joinCode = await generateUnusedJoinCode(scope);
+            const createdAt = getCurrentInstant(clock);
+            const operator = createMember({
+                academyId,
+                authUserId: caller.authUserId,
+                role: 'operator',
+                name: input.operatorName,
+                phone: input.operatorPhone,
+                locale: input.locale,
+                createdAt,
+            });
+
+            transaction.create(db.doc(`academies/${academyId}`), {
+                id: academyId,
+                name,
+                joinCode,
+                programs,
+                bankAccount: null,
+                createdAt,
+            });
+            transaction.create(db.doc(`members/${operator.id}`), operator);
+            writeAuditLog(scope, 'registerAcademy', { memberId: operator.id });
+            return { academyId, joinCode };
+        });
+    },
+});

@@ -1,0 +1,6 @@
+export { approveApplication } from './approveApplication.js';
+export { markApplicationContacted } from './markApplicationContacted.js';
+export { refreshSuggestion } from './refreshSuggestion.js';
+export { rejectApplication } from './rejectApplication.js';
+export { submitApplication } from './submitApplication.js';
+export { updateApplication } from './updateApplication.js';

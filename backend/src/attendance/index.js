@@ -1,0 +1,2 @@
+export { generateAttendanceRows } from './generateAttendanceRows.js';
+export { saveAttendanceMarks } from './saveAttendanceMarks.js';

@@ -1,0 +1,2 @@
+export { deleteClassSession } from './deleteClassSession.js';
+export { saveClassSessions } from './saveClassSessions.js';

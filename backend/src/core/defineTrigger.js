@@ -1,0 +1,16 @@
+import { FUNCTIONS_REGION } from '@madang/domain/config';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+
+/**
+ * Defines a trigger on the writes to `collection`. `handle({ before, after }, context)` receives
+ * the document's data, or undefined where it does not exist. Events arrive at least once and in
+ * any order, and a failed one is retried, so `handle` must be idempotent.
+ */
+export const defineTrigger = ({ collection, handle }) => ({
+    createFunction: (dependencies) =>
+        onDocumentWritten(
+            { region: FUNCTIONS_REGION, document: `${collection}/{documentId}`, retry: true },
+            ({ data }) =>
+                handle({ before: data.before.data(), after: data.after.data() }, dependencies),
+        ),
+});
