@@ -1,0 +1,15 @@
+import { execa } from 'execa';
+
+import { requireChromium } from '../runner/prerequisites.js';
+import { runCommand } from '../runner/runCommand.js';
+import { startBackend } from '../runner/startBackend.js';
+
+const WORKSPACES = ['domain', 'backend', 'web', 'mobile', 'e2e'];
+
+await runCommand(async ({ addService }) => {
+    requireChromium();
+    await startBackend(addService);
+    for (const workspace of WORKSPACES) {
+        await execa('npm', ['test', `--workspace=${workspace}`], { stdio: 'inherit' });
+    }
+});

@@ -1,0 +1,3 @@
+const { createDevFunctions } = require('../emulators/createDevFunctions.js');
+
+module.exports = createDevFunctions();

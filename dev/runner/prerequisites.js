@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import which from 'which';
+
+import { HOST, PORTS } from '../environment.js';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the path of the first of `commands` on PATH, or throws an error naming `description`. */
+export const requireProgram = (description, commands) => {
+    const programPath = commands
+        .map((command) => which.sync(command, { nothrow: true }))
+        .find(Boolean);
+    if (!programPath) {
+        throw new Error(`${description} is required, but "${commands[0]}" was not found on PATH.`);
+    }
+    return programPath;
+};
+
+export const requireChromium = () => {
+    const { CHROMIUM_PATH } = process.env;
+    return requireProgram('Chromium', CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS);
+};
+
+/** Throws an error naming the first of `serviceNames`, keys of `PORTS`, whose port is in use. */
+export const requireFreePorts = async (serviceNames) => {
+    for (const serviceName of serviceNames) {
+        const server = createServer().listen(PORTS[serviceName], HOST);
+        try {
+            await once(server, 'listening');
+        } catch (error) {
+            throw new Error(`Port ${PORTS[serviceName]} (${serviceName}) is already in use.`, {
+                cause: error,
+            });
+        }
+        await once(server.close(), 'close');
+    }
+};
