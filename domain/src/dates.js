@@ -35,6 +35,10 @@ export const getWeekday = (date) => new Date(date).getUTCDay();
 export const addDays = (date, dayCount) =>
     moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 
+/** Returns the first date on or after `date` that falls on `weekday`. */
+export const getNextDateOnWeekday = (date, weekday) =>
+    addDays(date, (weekday - getWeekday(date) + 7) % 7);
+
 /** Returns `endDate` minus `startDate`: negative when `endDate` is earlier. */
 export const countDaysBetween = (startDate, endDate) =>
     (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;

@@ -29,6 +29,16 @@ export const createIdListSchema = (maxCount) =>
         .max(maxCount, 'tooMany')
         .overwrite((ids) => [...new Set(ids)]);
 
+/** An integer given as a number, or as typed digits with thousands separators. Empty text is 0. */
+export const createTypedIntegerSchema = (minimum, maximum, errorCode) =>
+    z.preprocess(
+        (value) =>
+            typeof value === 'string' && /^[\d,\s]*$/.test(value)
+                ? Number(value.replace(/\D/g, ''))
+                : value,
+        z.int(errorCode).min(minimum, errorCode).max(maximum, errorCode),
+    );
+
 const createCodeSchema = (length, errorCode) =>
     z
         .string(errorCode)
@@ -53,10 +63,18 @@ export const phoneSchema = z
 
 export const dateSchema = z.iso.date('invalidDate');
 
+export const dateRangeSchema = z
+    .object({ startDate: dateSchema, endDate: dateSchema })
+    .refine(({ startDate, endDate }) => startDate <= endDate, {
+        path: ['endDate'],
+        error: 'endDateBeforeStart',
+    });
+
 /** A date typed year first: 20190514, 2019.5.14 or 2019-05-14. */
 export const typedDateSchema = z
     .string('invalidDate')
     .trim()
+    .max(MAX_TYPED_CODE_LENGTH, 'invalidDate')
     .overwrite((text) =>
         text
             .replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3')
@@ -85,3 +103,5 @@ export const inviteCodeSchema = createCodeSchema(INVITE_CODE_LENGTH, 'invalidInv
 
 /** The base of every callable input that addresses one academy. */
 export const academyInputSchema = z.object({ academyId: idSchema });
+
+export const emptyInputSchema = z.object({});

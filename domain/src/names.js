@@ -1,4 +1,4 @@
-import { getChoseong, josa } from 'es-hangul';
+import { getChoseong, hasBatchim } from 'es-hangul';
 
 const KOREAN_NAME_PATTERN = /^[가-힣]{2,4}$/;
 const COMPOUND_SURNAMES = ['남궁', '독고', '사공', '서문', '선우', '제갈', '황보'];
@@ -25,15 +25,12 @@ export const abbreviateName = (name) => {
 };
 
 /**
- * Appends the form of `particlePair` (such as `이/가` or `을/를`) that fits the end of `word`.
- * The pronunciation of a non-Hangul ending is unknown, so it receives both forms: `이(가)`.
+ * Returns the given name as Korean speakers refer to a child: 도윤이, 수아. It ends in a vowel, so
+ * the particles 가, 는 and 를 always fit.
  */
-export const appendParticle = (word, particlePair) => {
-    if (/[가-힣]$/.test(word)) {
-        return josa(word, particlePair);
-    }
-    const [firstForm, secondForm] = particlePair.split('/');
-    return `${word}${firstForm}(${secondForm})`;
+export const getFamiliarName = (name) => {
+    const givenName = getGivenName(name);
+    return hasBatchim(givenName) ? `${givenName}이` : givenName;
 };
 
 const normalizeSearchText = (text) => text.normalize('NFC').toLowerCase().replace(/\s/g, '');

@@ -1,11 +1,12 @@
 import { createInstance } from 'i18next';
 
-import { appendParticle } from './names.js';
+import { createFormatters } from './formatters.js';
+import { getFamiliarName, getGivenName } from './names.js';
 
 /**
  * Returns an initialized i18next instance. `messages` maps each language to its message tree.
- * Korean messages select a particle with `{{name, particle(pair: 이/가)}}`.
- * Values are not HTML-escaped: callers render the result as text.
+ * A message can apply any function of `createFormatters`, as in `{{dueDate, formatMonthDay}}`, and
+ * `getGivenName` or `getFamiliarName`. Values are not HTML-escaped: callers render them as text.
  */
 export const createTranslator = ({ language, messages }) => {
     const i18n = createInstance();
@@ -16,8 +17,12 @@ export const createTranslator = ({ language, messages }) => {
         resources: { ko: { translation: messages.ko }, en: { translation: messages.en } },
         interpolation: { escapeValue: false },
     });
-    i18n.services.formatter.add('particle', (word, _language, { pair }) =>
-        appendParticle(word, pair),
-    );
+
+    const { formatter } = i18n.services;
+    formatter.add('getGivenName', getGivenName);
+    formatter.add('getFamiliarName', getFamiliarName);
+    for (const name of Object.keys(createFormatters(language))) {
+        formatter.add(name, (value, valueLanguage) => createFormatters(valueLanguage)[name](value));
+    }
     return i18n;
 };

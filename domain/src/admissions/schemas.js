@@ -72,6 +72,7 @@ export const updateApplicationSchema = applicationInputSchema.extend({
 
 export const approvalSchema = z.object({
     classIds: createIdListSchema(MAX_STUDENT_CLASS_COUNT).min(1, 'classRequired'),
+    shuttleStopId: idSchema.nullable().default(null),
     hasContacted: z.boolean().default(false),
 });
 

@@ -1,17 +1,13 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { findCancellation, occursOnDate } from '../classes/occurrences.js';
+import { isHeldOnDate } from '../classes/occurrences.js';
 import { isDateInRange } from '../dates.js';
 import { isEnrolledOnDate, isOnLeave } from '../students/enrollments.js';
 import { createAttendanceRow } from './rows.js';
 
 const listHeldClasses = ({ date, classSessions, cancellations }) =>
-    classSessions.filter(
-        (classSession) =>
-            occursOnDate(classSession, date) &&
-            !findCancellation(cancellations, classSession.id, date),
-    );
+    classSessions.filter((classSession) => isHeldOnDate(classSession, date, cancellations));
 
 const listAttendingStudents = ({ date, students }) =>
     students.filter((student) => student.status === 'active' && !isOnLeave(student, date));

@@ -19,3 +19,12 @@ export const generateAttendanceRowsSchema = academyInputSchema.extend({ date: da
 export const saveAttendanceMarksSchema = academyInputSchema.extend({
     marks: z.array(markSchema).min(1).max(MAX_MARKS_PER_CALL, 'tooMany'),
 });
+
+export const bookMakeUpSchema = academyInputSchema.extend({
+    studentId: idSchema,
+    absence: z.object({ classId: idSchema, date: dateSchema }),
+    classId: idSchema,
+    date: dateSchema,
+});
+
+export const cancelMakeUpSchema = academyInputSchema.extend({ attendanceId: idSchema });

@@ -11,3 +11,6 @@ export const findCancellation = (cancellations, classId, date) =>
             (cancellation.classId === null || cancellation.classId === classId) &&
             isDateInRange(date, cancellation),
     );
+
+export const isHeldOnDate = (classSession, date, cancellations) =>
+    occursOnDate(classSession, date) && !findCancellation(cancellations, classSession.id, date);

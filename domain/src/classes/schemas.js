@@ -3,10 +3,12 @@ import { z } from 'zod';
 import {
     academyInputSchema,
     createTextSchema,
+    dateRangeSchema,
     idSchema,
     MAX_NAME_LENGTH,
     nameSchema,
     noteSchema,
+    reasonSchema,
     timeSchema,
     weekdaySchema,
 } from '../fields.js';
@@ -49,3 +51,12 @@ export const saveClassSessionsSchema = academyInputSchema.extend({
 });
 
 export const deleteClassSessionSchema = academyInputSchema.extend({ classId: idSchema });
+
+export const cancellationFormSchema = dateRangeSchema.safeExtend({ reason: reasonSchema });
+
+/** A null `classId` closes the whole academy. */
+export const createCancellationSchema = academyInputSchema.extend({
+    cancellation: cancellationFormSchema.safeExtend({ id: idSchema, classId: idSchema.nullable() }),
+});
+
+export const deleteCancellationSchema = academyInputSchema.extend({ cancellationId: idSchema });

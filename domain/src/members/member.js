@@ -1,14 +1,5 @@
+import { NOTIFICATION_CATEGORIES } from '../notifications/categories.js';
 import { getMemberId } from './roles.js';
-
-/** The keys of a member's `notificationSettings`. Each notification has one category. */
-export const NOTIFICATION_CATEGORIES = [
-    'shuttle',
-    'attendance',
-    'tuition',
-    'schedule',
-    'news',
-    'admissions',
-];
 
 export const createMember = ({ academyId, authUserId, role, name, phone, locale, createdAt }) => ({
     id: getMemberId(academyId, authUserId),

@@ -1,4 +1,4 @@
-import { isDateInRange } from '../dates.js';
+import { addDays, isDateInRange } from '../dates.js';
 
 /** Returns the classes in which `enrollments` hold a seat on `date` or later. */
 export const getSeatClassIds = (enrollments, date) => {
@@ -22,3 +22,37 @@ export const isEnrolledOnDate = (student, classId, date) =>
 
 export const isOnLeave = (student, date) =>
     student.leaves.some((leave) => isDateInRange(date, leave));
+
+/** Returns those of `classSessions` in which `student` holds a seat on `date` or later. */
+export const listStudentClasses = (student, classSessions, date) => {
+    const classIds = getSeatClassIds(student.enrollments, date);
+    return classSessions.filter(({ id }) => classIds.includes(id));
+};
+
+export const listStudentPrograms = (student, classSessions, date) =>
+    [
+        ...new Set(listStudentClasses(student, classSessions, date).map(({ program }) => program)),
+    ].sort();
+
+/**
+ * Returns the enrollments of a student who takes exactly `classIds` from `effectiveDate` on.
+ * Earlier dates are unchanged, and the enrollments of one class never overlap.
+ */
+export const changeEnrollments = (enrollments, classIds, effectiveDate) => {
+    const previousDate = addDays(effectiveDate, -1);
+    const earlierEnrollments = enrollments
+        .filter(({ startDate }) => startDate < effectiveDate)
+        .map((enrollment) => {
+            if (!isDateInRange(previousDate, enrollment)) {
+                return enrollment;
+            }
+            const isContinued = classIds.includes(enrollment.classId);
+            return { ...enrollment, endDate: isContinued ? null : previousDate };
+        });
+
+    const continuedClassIds = getSeatClassIds(earlierEnrollments, effectiveDate);
+    const newEnrollments = classIds
+        .filter((classId) => !continuedClassIds.includes(classId))
+        .map((classId) => ({ classId, startDate: effectiveDate, endDate: null }));
+    return [...earlierEnrollments, ...newEnrollments];
+};

@@ -85,6 +85,7 @@ export const buildCancellation = (overrides) => ({
     id: generateId(),
     academyId: ACADEMY_ID,
     classId: null,
+    classTitle: null,
     startDate: TUESDAY,
     endDate: TUESDAY,
     reason: 'Spring break',

@@ -1,0 +1,31 @@
+/** Maps each notification type to the toggle in `notificationSettings` that governs its push. */
+export const CATEGORIES_BY_TYPE = {
+    rideOnBoard: 'shuttle',
+    rideDroppedOff: 'shuttle',
+    rideAbsent: 'shuttle',
+    rideCorrected: 'shuttle',
+    attendancePresent: 'attendance',
+    attendanceLate: 'attendance',
+    attendanceAbsent: 'attendance',
+    attendanceExcused: 'attendance',
+    attendanceCleared: 'attendance',
+    absenceReported: 'attendance',
+    notRidingReported: 'attendance',
+    invoiceCreated: 'tuition',
+    tuitionReminder: 'tuition',
+    academyClosed: 'schedule',
+    classCancelled: 'schedule',
+    cancellationRemoved: 'schedule',
+    classMoved: 'schedule',
+    makeUpBooked: 'schedule',
+    makeUpCancelled: 'schedule',
+    announcement: 'news',
+    progressNote: 'news',
+    applicationSubmitted: 'admissions',
+    applicationApproved: 'admissions',
+    applicationRejected: 'admissions',
+    guardianJoined: 'admissions',
+    deletionRequested: 'admissions',
+};
+
+export const NOTIFICATION_CATEGORIES = [...new Set(Object.values(CATEGORIES_BY_TYPE))];
