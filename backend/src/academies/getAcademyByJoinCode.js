@@ -6,6 +6,7 @@ import { requireAcademyByJoinCode } from './joinCodes.js';
 export const getAcademyByJoinCode = defineCallable({
     access: PUBLIC,
     schema: getAcademyByJoinCodeSchema,
+    rateLimit: { name: 'joinCodeLookup', maxCallCount: 600 },
     handle: async ({ joinCode }, context) => {
         const { name, programs } = await requireAcademyByJoinCode(context, joinCode);
         return { name, programs };

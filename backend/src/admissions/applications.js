@@ -10,6 +10,9 @@ const STATUS_FIELDS = ['academyId', 'ref', 'childName', 'status', 'rejectReason'
 
 export const toStatusFields = (application) => pick(application, STATUS_FIELDS);
 
+export const queryApplicationStatus = (db, applicationId) =>
+    db.collection('applicationStatuses').where('applicationId', '==', applicationId);
+
 export const requirePendingApplication = async (scope, applicationId) => {
     const application = await requireAcademyDocument(scope, 'applications', applicationId);
     if (!isApplicationPending(application)) {
@@ -44,9 +47,7 @@ export const requireDecidableApplication = async (scope, { applicationId, hasCon
  */
 export const saveApplicationChanges = async (scope, application, changes, statusFields) => {
     const { db, clock, caller, transaction } = scope;
-    const statuses = await transaction.get(
-        db.collection('applicationStatuses').where('applicationId', '==', application.id),
-    );
+    const statuses = await transaction.get(queryApplicationStatus(db, application.id));
 
     transaction.update(db.doc(`applications/${application.id}`), {
         ...changes,

@@ -10,17 +10,20 @@ import { defineCallable } from '../core/defineCallable.js';
 import { requireAcademyDocuments } from '../core/documents.js';
 import { runAcademyTransaction } from '../core/transactions.js';
 import { buildInvite } from '../invites/invites.js';
+import { assertStopsExist } from '../shuttle/stops.js';
 import { requireDecidableApplication, saveApplicationChanges } from './applications.js';
+import { notifyDecision } from './notifyDecision.js';
 
 const enrollApplicant = async (scope, input) => {
     const { db, clock, transaction, academyId } = scope;
-    const { applicationId, classIds } = input;
+    const { applicationId, classIds, shuttleStopId } = input;
+    const studentId = generateId();
     const today = getToday(clock);
     const application = await requireDecidableApplication(scope, input);
     const classSessions = await requireAcademyDocuments(scope, 'classSessions', classIds);
-    await assertFreeSeats(scope, classSessions, today);
+    await assertFreeSeats(scope, classSessions, { studentId, date: today });
+    await assertStopsExist(scope, [shuttleStopId]);
 
-    const studentId = generateId();
     const student = createStudent({
         id: studentId,
         academyId,
@@ -31,6 +34,7 @@ const enrollApplicant = async (scope, input) => {
             { name: application.parentName, phone: application.parentPhone, guardianId: null },
         ],
         classIds,
+        shuttleStopId,
         startDate: today,
         createdAt: getCurrentInstant(clock),
     });
@@ -56,6 +60,11 @@ const enrollApplicant = async (scope, input) => {
 export const approveApplication = defineCallable({
     access: OPERATOR_ROLES,
     schema: approveApplicationSchema,
-    handle: (input, context) =>
-        runAcademyTransaction(context, input.academyId, (scope) => enrollApplicant(scope, input)),
+    handle: async (input, context) => {
+        const result = await runAcademyTransaction(context, input.academyId, (scope) =>
+            enrollApplicant(scope, input),
+        );
+        await notifyDecision(context, input);
+        return result;
+    },
 });

@@ -2,17 +2,15 @@ import { matchesPreferences, suggestPlacement } from '@madang/domain/admissions/
 import { getToday } from '@madang/domain/dates';
 
 import { readEnrolledStudents } from '../classes/seats.js';
-import { queryAcademyDocuments, readDocuments } from '../core/documents.js';
+import { readAcademyCollection } from '../core/documents.js';
 
 /** Reads outside any transaction: a suggestion is advice, and must not lock the students. */
 export const computeSuggestion = async ({ db, clock, academyId }, application) => {
-    const programClasses = await readDocuments(
-        queryAcademyDocuments(db, 'classSessions', academyId).where(
-            'program',
-            '==',
-            application.program,
-        ),
-    );
+    const programClasses = await readAcademyCollection({ db, academyId }, 'classSessions', [
+        'program',
+        '==',
+        application.program,
+    ]);
     const addEnrolledCount = async (classSession) => {
         const students = await readEnrolledStudents(
             { db, academyId },

@@ -10,6 +10,8 @@ import { assertProgramOffered } from '../academies/programs.js';
 import { generateCode } from '../core/codes.js';
 import { defineCallable, parseInput, PUBLIC } from '../core/defineCallable.js';
 import { runIdempotentCreate } from '../core/transactions.js';
+import { notifyOperators } from '../notifications/recipients.js';
+import { getDocumentSubjectId } from '../notifications/subjects.js';
 import { toStatusFields } from './applications.js';
 import { computeSuggestion } from './computeSuggestion.js';
 
@@ -50,14 +52,24 @@ const createApplication = async (scope, academy, { id, application: fields }) =>
 export const submitApplication = defineCallable({
     access: PUBLIC,
     schema: submitApplicationSchema,
+    rateLimit: { name: 'applicationSubmit', maxCallCount: 200 },
     handle: async (input, context) => {
-        parseInput(createApplicationSchema(getToday(context.clock)), input.application);
-        const academy = await requireAcademyByJoinCode(context, input.joinCode);
-        assertProgramOffered(academy, input.application.program);
+        const { id, joinCode, application } = input;
+        parseInput(createApplicationSchema(getToday(context.clock)), application);
+        const academy = await requireAcademyByJoinCode(context, joinCode);
+        assertProgramOffered(academy, application.program);
 
-        const target = { academyId: academy.id, collection: 'applications', id: input.id, input };
-        return runIdempotentCreate(context, target, (scope) =>
+        const target = { academyId: academy.id, collection: 'applications', id, input };
+        const result = await runIdempotentCreate(context, target, (scope) =>
             createApplication(scope, academy, input),
         );
+        await notifyOperators(context, academy.id, {
+            key: `application_${id}`,
+            type: 'applicationSubmitted',
+            values: { name: application.childName, program: application.program },
+            target: { type: 'application', id },
+            subjectIds: [getDocumentSubjectId('applications', id)],
+        });
+        return result;
     },
 });

@@ -4,8 +4,10 @@ import { getToday, getWeekday } from '@madang/domain/dates';
 import { STAFF_ROLES } from '@madang/domain/members/roles';
 import differenceBy from 'lodash/differenceBy.js';
 
+import { createMissingDocuments } from '../core/bulkWrites.js';
 import { defineCallable } from '../core/defineCallable.js';
-import { createMissingDocuments, queryAcademyDocuments, readDocuments } from '../core/documents.js';
+import { readAcademyCollection } from '../core/documents.js';
+import { readActiveStudents } from '../students/queries.js';
 
 export const generateAttendanceRows = defineCallable({
     access: STAFF_ROLES,
@@ -14,13 +16,12 @@ export const generateAttendanceRows = defineCallable({
         if (date > getToday(clock)) {
             return;
         }
-        const readMatches = (collection, ...filter) =>
-            readDocuments(queryAcademyDocuments(db, collection, academyId).where(...filter));
+        const scope = { db, academyId };
         const [classSessions, students, cancellations, storedRows] = await Promise.all([
-            readMatches('classSessions', 'weekday', '==', getWeekday(date)),
-            readMatches('students', 'status', '==', 'active'),
-            readMatches('classCancellations', 'endDate', '>=', date),
-            readMatches('attendance', 'date', '==', date),
+            readAcademyCollection(scope, 'classSessions', ['weekday', '==', getWeekday(date)]),
+            readActiveStudents(scope),
+            readAcademyCollection(scope, 'classCancellations', ['endDate', '>=', date]),
+            readAcademyCollection(scope, 'attendance', ['date', '==', date]),
         ]);
 
         const expectedRows = listExpectedRows({ date, classSessions, students, cancellations });

@@ -7,10 +7,11 @@ import unionBy from 'lodash/unionBy.js';
 import { assertProgramOffered } from '../academies/programs.js';
 import { readAcademy } from '../academies/readAcademy.js';
 import { defineCallable } from '../core/defineCallable.js';
-import { findUpsertTarget, queryAcademyDocuments, readDocuments } from '../core/documents.js';
+import { findUpsertTarget, readAcademyCollection } from '../core/documents.js';
 import { runAcademyTransaction } from '../core/transactions.js';
 import { requireStaffMember } from '../members/staff.js';
 import { assertCanManageClass, assertNoInstructorConflict } from './assertions.js';
+import { notifyClassMove } from './notifyClassMove.js';
 import { readEnrolledStudents } from './seats.js';
 
 const assertCapacityCoversEnrollment = ({ id, capacity }, enrolledCount) => {
@@ -27,6 +28,10 @@ const getWeekdayHistory = (candidate, existing, today) =>
     existing?.weekday === candidate.weekday
         ? { weekdayStartDate: existing.weekdayStartDate, previousWeekday: existing.previousWeekday }
         : { weekdayStartDate: today, previousWeekday: existing?.weekday ?? null };
+
+const isMoved = (stored, saved) =>
+    stored.id === saved.id &&
+    ['weekday', 'start', 'end'].some((field) => stored[field] !== saved[field]);
 
 /** Validates `candidate` and returns the document to store. */
 const prepareClassSession = async (scope, academy, candidate) => {
@@ -50,25 +55,33 @@ const prepareClassSession = async (scope, academy, candidate) => {
     };
 };
 
+/** Stores all `candidates` or none, and returns those whose day or time changed. */
+const storeClassSessions = async (scope, candidates) => {
+    const { db, transaction } = scope;
+    const academy = await readAcademy(scope);
+    const storedClasses = await readAcademyCollection(scope, 'classSessions');
+    const savedClasses = [];
+    for (const candidate of candidates) {
+        savedClasses.push(await prepareClassSession(scope, academy, candidate));
+    }
+
+    const resultingClasses = unionBy(savedClasses, storedClasses, 'id');
+    for (const classSession of savedClasses) {
+        assertNoInstructorConflict(classSession, resultingClasses);
+        transaction.set(db.doc(`classSessions/${classSession.id}`), classSession);
+    }
+    return savedClasses.filter((saved) => storedClasses.some((stored) => isMoved(stored, saved)));
+};
+
 export const saveClassSessions = defineCallable({
     access: STAFF_ROLES,
     schema: saveClassSessionsSchema,
-    handle: ({ academyId, classSessions: candidates }, context) =>
-        runAcademyTransaction(context, academyId, async (scope) => {
-            const { db, transaction } = scope;
-            const academy = await readAcademy(scope);
-            const storedClasses = await readDocuments(
-                queryAcademyDocuments(db, 'classSessions', academyId),
-                transaction,
-            );
-            const savedClasses = await Promise.all(
-                candidates.map((candidate) => prepareClassSession(scope, academy, candidate)),
-            );
-
-            const resultingClasses = unionBy(savedClasses, storedClasses, 'id');
-            for (const classSession of savedClasses) {
-                assertNoInstructorConflict(classSession, resultingClasses);
-                transaction.set(db.doc(`classSessions/${classSession.id}`), classSession);
-            }
-        }),
+    handle: async ({ academyId, classSessions }, context) => {
+        const movedClasses = await runAcademyTransaction(context, academyId, (scope) =>
+            storeClassSessions(scope, classSessions),
+        );
+        await Promise.all(
+            movedClasses.map((classSession) => notifyClassMove(context, classSession)),
+        );
+    },
 });

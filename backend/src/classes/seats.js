@@ -1,20 +1,33 @@
+import { isOpenBooking } from '@madang/domain/attendance/makeUps';
 import { listEnrolledStudents } from '@madang/domain/students/enrollments';
 import { HttpsError } from 'firebase-functions/https';
 
-import { queryAcademyDocuments, readDocuments } from '../core/documents.js';
+import { findAcademyDocuments, readAcademyCollection } from '../core/documents.js';
+import { readActiveStudents } from '../students/queries.js';
 
 /** Returns the active students who hold a seat in `classId` on `date` or later. */
-export const readEnrolledStudents = async ({ db, transaction, academyId }, classId, date) => {
-    const query = queryAcademyDocuments(db, 'students', academyId)
-        .where('status', '==', 'active')
-        .where('classIds', 'array-contains', classId);
-    return listEnrolledStudents(await readDocuments(query, transaction), classId, date);
+export const readEnrolledStudents = async (scope, classId, date) => {
+    const students = await readActiveStudents(scope, ['classIds', 'array-contains', classId]);
+    return listEnrolledStudents(students, classId, date);
 };
 
-/** Throws `classFull` unless each of `classSessions` has a free seat from `date` on. */
-export const assertFreeSeats = async (scope, classSessions, date) => {
+/** Returns the students who are booked into `classId` on `date` for a make-up. */
+export const readBookedStudents = async (scope, classId, date) => {
+    const rows = await readAcademyCollection(
+        scope,
+        'attendance',
+        ['date', '==', date],
+        ['classId', '==', classId],
+    );
+    const studentIds = rows.filter(isOpenBooking).map(({ studentId }) => studentId);
+    return [...(await findAcademyDocuments(scope, 'students', studentIds)).values()];
+};
+
+/** Throws `classFull` unless each of `classSessions` has a seat for `studentId` from `date` on. */
+export const assertFreeSeats = async (scope, classSessions, { studentId, date }) => {
     for (const { id, title, capacity } of classSessions) {
-        const enrolledCount = (await readEnrolledStudents(scope, id, date)).length;
+        const students = await readEnrolledStudents(scope, id, date);
+        const enrolledCount = students.filter((student) => student.id !== studentId).length;
         if (enrolledCount >= capacity) {
             throw new HttpsError(
                 'failed-precondition',

@@ -4,6 +4,8 @@ import { getMemberId } from '@madang/domain/members/roles';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
+import { enforceRateLimit } from './rateLimit.js';
+
 /** `access` value: callers need no account. */
 export const PUBLIC = 'public';
 
@@ -57,14 +59,18 @@ const authorizeCaller = async (db, access, request) => {
  * `context` holds the dependencies of `createFunctions` and `caller`: the member document when
  * `access` lists roles, otherwise `{ authUserId }`.
  */
-export const defineCallable = ({ access, schema, handle, options }) => ({
+export const defineCallable = ({ access, schema, handle, rateLimit, options }) => ({
     access,
     schema,
     createFunction: (dependencies) =>
         onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
             try {
                 const caller = await authorizeCaller(dependencies.db, access, request);
-                return await handle(parseInput(schema, request.data), { ...dependencies, caller });
+                const input = parseInput(schema, request.data ?? {});
+                if (rateLimit) {
+                    await enforceRateLimit(dependencies, rateLimit, request.rawRequest);
+                }
+                return await handle(input, { ...dependencies, caller });
             } catch (error) {
                 if (error instanceof HttpsError) {
                     throw error;

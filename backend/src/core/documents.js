@@ -1,4 +1,3 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 /** Returns the query over the documents of `academyId` in `collection`. */
@@ -9,6 +8,15 @@ export const queryAcademyDocuments = (db, collection, academyId) =>
 export const readDocuments = async (query, transaction) => {
     const snapshot = await (transaction ? transaction.get(query) : query.get());
     return snapshot.docs.map((document) => document.data());
+};
+
+/** Returns the academy's documents in `collection` that match all `[field, operator, value]` filters. */
+export const readAcademyCollection = ({ db, transaction, academyId }, collection, ...filters) => {
+    let query = queryAcademyDocuments(db, collection, academyId);
+    for (const filter of filters) {
+        query = query.where(...filter);
+    }
+    return readDocuments(query, transaction);
 };
 
 /**
@@ -27,6 +35,9 @@ export const findAcademyDocuments = async ({ db, transaction, academyId }, colle
             .map((snapshot) => [snapshot.id, snapshot.data()]),
     );
 };
+
+export const findAcademyDocument = async (scope, collection, id) =>
+    (await findAcademyDocuments(scope, collection, [id])).get(id);
 
 const createNotFoundError = (collection, id, academyId) =>
     new HttpsError('not-found', `${collection}/${id} does not exist in academyId=${academyId}`, {
@@ -58,28 +69,4 @@ export const findUpsertTarget = async ({ db, transaction, academyId }, collectio
         throw createNotFoundError(collection, id, academyId);
     }
     return snapshot.data();
-};
-
-/**
- * Creates each of `documents` under its `id` unless that id exists, and returns those it created.
- * The writes are independent, so any number fits and an interrupted call can be repeated.
- */
-export const createMissingDocuments = async (db, collection, documents) => {
-    const writer = db.bulkWriter({ throttling: false });
-    const createDocument = async (document) => {
-        try {
-            await writer.create(db.collection(collection).doc(document.id), document);
-            return [document];
-        } catch (error) {
-            if (error.code === GrpcStatus.ALREADY_EXISTS) {
-                return [];
-            }
-            throw error;
-        }
-    };
-    const [results] = await Promise.all([
-        Promise.all(documents.map(createDocument)),
-        writer.close(),
-    ]);
-    return results.flat();
 };

@@ -10,6 +10,7 @@ import { writeAuditLog } from '../core/auditLog.js';
 import { defineCallable, SIGNED_IN } from '../core/defineCallable.js';
 import { findAcademyDocuments, readDocuments, requireAcademyDocument } from '../core/documents.js';
 import { runAcademyTransaction } from '../core/transactions.js';
+import { notifyGuardianJoined } from './notifyGuardianJoined.js';
 
 const requireInviteByCode = async (db, inviteCode) => {
     const query = db.collection('invites').where('inviteCode', '==', inviteCode).limit(1);
@@ -77,9 +78,14 @@ const applyInvite = async (scope, inviteId, profile) => {
 export const redeemInvite = defineCallable({
     access: SIGNED_IN,
     schema: redeemInviteSchema,
+    rateLimit: { name: 'inviteRedemption', maxCallCount: 300 },
     handle: async ({ inviteCode, ...profile }, context) => {
-        const { id, academyId } = await requireInviteByCode(context.db, inviteCode);
+        const invite = await requireInviteByCode(context.db, inviteCode);
+        const { id, academyId } = invite;
         await runAcademyTransaction(context, academyId, (scope) => applyInvite(scope, id, profile));
+        if (invite.role === 'parent') {
+            await notifyGuardianJoined(context, invite);
+        }
         return { academyId };
     },
 });

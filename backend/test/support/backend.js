@@ -12,6 +12,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../src/createFunctions.js';
+import { createFakePushSender } from './createFakePushSender.js';
 
 export const projectId = `demo-${randomUUID().slice(0, 8)}`;
 
@@ -24,7 +25,12 @@ after(() => deleteApp(app));
 
 /** Returns the functions with their services. The clock starts on `TUESDAY` at 15:00 in Korea. */
 export const createTestBackend = (serviceOverrides) => {
-    const services = { clock: createManualClock(), ...serviceOverrides };
+    const services = {
+        clock: createManualClock(),
+        pushSender: createFakePushSender(),
+        paymentProvider: null,
+        ...serviceOverrides,
+    };
     const functions = createFunctions({ app, ...services });
 
     /** Calls `name` as `user`: an object with `authUserId`, or null for a signed-out caller. */

@@ -1,0 +1,1 @@
+export { detectAbsencePatterns } from './detectAbsencePatterns.js';

@@ -1,0 +1,101 @@
+import { getMakeUpRefusal } from '@madang/domain/attendance/makeUps';
+import { buildRoster } from '@madang/domain/attendance/roster';
+import { createAttendanceRow, getAttendanceId } from '@madang/domain/attendance/rows';
+import { bookMakeUpSchema } from '@madang/domain/attendance/schemas';
+import { getToday } from '@madang/domain/dates';
+import { STAFF_ROLES } from '@madang/domain/members/roles';
+import { HttpsError } from 'firebase-functions/https';
+
+import { readEnrolledStudents } from '../classes/seats.js';
+import { defineCallable } from '../core/defineCallable.js';
+import {
+    findAcademyDocuments,
+    readAcademyCollection,
+    requireAcademyDocument,
+} from '../core/documents.js';
+import { runAcademyTransaction } from '../core/transactions.js';
+import { assertStudentActive } from '../students/assertStudentActive.js';
+import { notifyMakeUp } from './notifyMakeUp.js';
+
+const readCancellationsFrom = (scope, date) =>
+    readAcademyCollection(scope, 'classCancellations', ['endDate', '>=', date]);
+
+/** An absence is excused by a staff mark or by a guardian's report, as the roster shows it. */
+const assertExcusedAbsence = async (scope, student, { classId, date }) => {
+    const absenceId = getAttendanceId({ classId, date, studentId: student.id });
+    const readById = async (collection, id) => [
+        ...(await findAcademyDocuments(scope, collection, [id])).values(),
+    ];
+    const [row] = buildRoster({
+        date,
+        students: [student],
+        classSessions: await readById('classSessions', classId),
+        attendanceRows: await readById('attendance', absenceId),
+        cancellations: await readCancellationsFrom(scope, date),
+        absenceReports: await readAcademyCollection(
+            scope,
+            'absenceReports',
+            ['studentId', '==', student.id],
+            ['endDate', '>=', date],
+        ),
+    });
+    if (row?.state !== 'excused') {
+        throw new HttpsError(
+            'failed-precondition',
+            `attendanceId=${absenceId} has state=${row?.state}`,
+            {
+                errorCode: 'absenceNotExcused',
+            },
+        );
+    }
+};
+
+const createBooking = async (scope, { studentId, absence, classId, date }) => {
+    const { db, clock, transaction } = scope;
+    const student = await requireAcademyDocument(scope, 'students', studentId);
+    const classSession = await requireAcademyDocument(scope, 'classSessions', classId);
+    assertStudentActive(student);
+    await assertExcusedAbsence(scope, student, absence);
+
+    const makeUpForId = getAttendanceId({ ...absence, studentId });
+    const earlierBookings = await readAcademyCollection(scope, 'attendance', [
+        'makeUpForId',
+        '==',
+        makeUpForId,
+    ]);
+    const slotRefusal = getMakeUpRefusal({
+        student,
+        classSession,
+        date,
+        today: getToday(clock),
+        students: await readEnrolledStudents(scope, classId, date),
+        attendanceRows: await readAcademyCollection(scope, 'attendance', ['date', '==', date]),
+        cancellations: await readCancellationsFrom(scope, date),
+    });
+    const errorCode = earlierBookings.length > 0 ? 'makeUpAlreadyBooked' : slotRefusal;
+    if (errorCode) {
+        throw new HttpsError(
+            'failed-precondition',
+            `studentId=${studentId} cannot be booked into classId=${classId} on date=${date}`,
+            { errorCode, title: classSession.title },
+        );
+    }
+
+    const row = {
+        ...createAttendanceRow({ classSession, student, date, kind: 'makeUp' }),
+        makeUpForId,
+    };
+    transaction.set(db.doc(`attendance/${row.id}`), row);
+    return row;
+};
+
+export const bookMakeUp = defineCallable({
+    access: STAFF_ROLES,
+    schema: bookMakeUpSchema,
+    handle: async (input, context) => {
+        const row = await runAcademyTransaction(context, input.academyId, (scope) =>
+            createBooking(scope, input),
+        );
+        await notifyMakeUp(context, 'makeUpBooked', row);
+    },
+});

@@ -1,0 +1,1 @@
+export { syncMemberProfile } from './syncMemberProfile.js';

@@ -1,0 +1,3 @@
+export { getPaymentOptions } from './getPaymentOptions.js';
+export { paymentCallbacks } from './paymentCallbacks.js';
+export { startPayment } from './startPayment.js';
