@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '@madang/domain/config';
+
 export const PROJECT_ID = 'demo-madang';
 
 export const HOST = '127.0.0.1';
@@ -11,9 +13,12 @@ export const PORTS = {
     metro: 8081,
     web: 5173,
     preview: 5174,
+    checkout: 5175,
 };
 
 export const WEB_SERVICE_URL = `http://${HOST}:${PORTS.web}/`;
+export const CHECKOUT_URL = `http://${HOST}:${PORTS.checkout}/checkouts`;
+export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
 export const PREVIEW_URL = `http://${HOST}:${PORTS.preview}/`;
 
 /** The development counterpart of client.config.json. */

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 import which from 'which';
@@ -23,17 +22,17 @@ export const requireChromium = () => {
     return requireProgram('Chromium', CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS);
 };
 
-/** Throws an error naming the first of `serviceNames`, keys of `PORTS`, whose port is in use. */
+/** `serviceName` is a key of `PORTS`. */
+export const isPortFree = (serviceName) =>
+    new Promise((resolve) => {
+        const server = createServer().once('error', () => resolve(false));
+        server.listen(PORTS[serviceName], HOST, () => server.close(() => resolve(true)));
+    });
+
 export const requireFreePorts = async (serviceNames) => {
     for (const serviceName of serviceNames) {
-        const server = createServer().listen(PORTS[serviceName], HOST);
-        try {
-            await once(server, 'listening');
-        } catch (error) {
-            throw new Error(`Port ${PORTS[serviceName]} (${serviceName}) is already in use.`, {
-                cause: error,
-            });
+        if (!(await isPortFree(serviceName))) {
+            throw new Error(`Port ${PORTS[serviceName]} (${serviceName}) is already in use.`);
         }
-        await once(server.close(), 'close');
     }
 };
