@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#B9A2FF</color>
+</resources>
