@@ -1,0 +1,6 @@
+<!doctype html>
+<meta charset="utf-8" />
+<meta name="viewport" content="width=device-width, initial-scale=1" />
+<title>Madang</title>
+<div id="root"></div>
+<script type="module" src="./main.js"></script>

@@ -1,0 +1,11 @@
+.list {
+    margin: 0;
+    padding: 0;
+    list-style: none;
+}
+
+.row + .row {
+    margin-top: 0.875rem;
+    padding-top: 0.875rem;
+    border-top: 1px solid var(--outline-variant);
+}

@@ -1,0 +1,2 @@
+export const describeFailure = (t, { errorCode, ...values }) =>
+    t([`errors.${errorCode}`, 'errors.unexpected'], { replace: values });
