@@ -1,4 +1,6 @@
 // CommonJS, because Cloud Functions deploys each key of `module.exports` under its own name.
+const path = require('node:path');
+
 const { FUNCTIONS_REGION } = require('@madang/domain/config');
 const { systemClock } = require('@madang/domain/dates');
 const { initializeApp } = require('firebase-admin/app');
@@ -10,6 +12,7 @@ const { createHostedCheckout } = require('./src/payments/createHostedCheckout.js
 const { GCLOUD_PROJECT, PAYMENT_CHECKOUT_URL, PAYMENT_SECRET } = process.env;
 
 const app = initializeApp();
+const functionsUrl = `https://${FUNCTIONS_REGION}-${GCLOUD_PROJECT}.cloudfunctions.net`;
 
 // PAYMENT_SECRET is present only in the functions that declare it.
 const paymentProvider =
@@ -17,7 +20,7 @@ const paymentProvider =
         ? createHostedCheckout({
               checkoutUrl: PAYMENT_CHECKOUT_URL,
               secret: PAYMENT_SECRET,
-              functionsUrl: `https://${FUNCTIONS_REGION}-${GCLOUD_PROJECT}.cloudfunctions.net`,
+              functionsUrl,
           })
         : null;
 
@@ -26,4 +29,13 @@ module.exports = createFunctions({
     clock: systemClock,
     pushSender: createInboxPushSender({ app, clock: systemClock }),
     paymentProvider,
+    site: {
+        directory: path.join(__dirname, 'site'),
+        connectOrigins: [
+            'https://firestore.googleapis.com',
+            'https://identitytoolkit.googleapis.com',
+            'https://securetoken.googleapis.com',
+            functionsUrl,
+        ],
+    },
 });

@@ -1,4 +1,5 @@
 export * from './academies/index.js';
+export * from './academyProfile/index.js';
 export * from './admissions/index.js';
 export * from './assistant/index.js';
 export * from './attendance/index.js';
@@ -9,6 +10,9 @@ export * from './members/index.js';
 export * from './messages/index.js';
 export * from './payments/index.js';
 export * from './privacy/index.js';
+export * from './roster/index.js';
 export * from './shuttle/index.js';
+export * from './site/index.js';
+export * from './staff/index.js';
 export * from './students/index.js';
 export * from './tuition/index.js';

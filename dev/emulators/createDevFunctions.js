@@ -4,7 +4,8 @@ import { createHostedCheckout } from '@madang/backend/payments/createHostedCheck
 import { systemClock } from '@madang/domain/dates';
 
 import { SANDBOX_SECRET } from '../checkout/secret.js';
-import { CHECKOUT_URL, FUNCTIONS_URL } from '../environment.js';
+import { CHECKOUT_URL, FUNCTIONS_URL, HOST, PORTS } from '../environment.js';
+import { SITE_DIRECTORY } from '../web/paths.js';
 import { createAdminApp } from './admin.js';
 
 export const createDevFunctions = () => {
@@ -18,5 +19,11 @@ export const createDevFunctions = () => {
             secret: SANDBOX_SECRET,
             functionsUrl: FUNCTIONS_URL,
         }),
+        site: {
+            directory: SITE_DIRECTORY,
+            connectOrigins: [PORTS.auth, PORTS.firestore, PORTS.functions].map(
+                (port) => `http://${HOST}:${port}`,
+            ),
+        },
     });
 };

@@ -1,0 +1,1 @@
+export { saveAcademyProfile } from './saveAcademyProfile.js';

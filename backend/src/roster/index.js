@@ -1,0 +1,2 @@
+export { createFamilyInvites } from './createFamilyInvites.js';
+export { importStudents } from './importStudents.js';

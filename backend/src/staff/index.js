@@ -1,0 +1,2 @@
+export { changeStaffRole } from './changeStaffRole.js';
+export { removeStaffMember } from './removeStaffMember.js';
