@@ -8,6 +8,7 @@ export const JOIN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 12;
 
 const MAX_TYPED_CODE_LENGTH = 40;
+const MAX_INSTANT_LENGTH = 40;
 const SEPARATOR_PATTERN = /[\s().\-‐-―]/g;
 
 const removeSeparators = (text) => text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
@@ -33,7 +34,7 @@ export const createIdListSchema = (maxCount) =>
 export const createTypedIntegerSchema = (minimum, maximum, errorCode) =>
     z.preprocess(
         (value) =>
-            typeof value === 'string' && /^[\d,\s]*$/.test(value)
+            typeof value === 'string' && /^[\d,\s]{0,40}$/.test(value)
                 ? Number(value.replace(/\D/g, ''))
                 : value,
         z.int(errorCode).min(minimum, errorCode).max(maximum, errorCode),
@@ -93,6 +94,7 @@ export const timeSchema = z.iso.time({ precision: -1, error: 'invalidTime' });
 /** Normalized to millisecond precision, so that instants compare as strings. */
 export const instantSchema = z.iso
     .datetime({ offset: true })
+    .max(MAX_INSTANT_LENGTH)
     .transform((instant) => new Date(instant).toISOString());
 
 export const weekdaySchema = z.int().min(0).max(6);

@@ -33,7 +33,7 @@ export const getRideChanges = (rideEvent, { state, at, by }) => {
         return { state, at, by, previousState: rideEvent.state, ...getTimeChange(state, at) };
     }
     const elapsedMs = Date.parse(at) - Date.parse(rideEvent.at);
-    if (state === rideEvent.previousState && elapsedMs <= UNDO_WINDOW_MS) {
+    if (state === rideEvent.previousState && elapsedMs >= 0 && elapsedMs <= UNDO_WINDOW_MS) {
         return { state, at, by, previousState: null, ...getTimeChange(rideEvent.state, null) };
     }
     return null;

@@ -29,8 +29,11 @@ export const chargeSchema = z.object({
     memo: createTextSchema(MAX_MEMO_LENGTH).default(''),
 });
 
+/** An id in the form of `getMonthlyInvoiceId` would make billing skip that student and month. */
+const customInvoiceIdSchema = idSchema.refine((id) => !/_\d{4}-\d{2}$/.test(id), 'idConflict');
+
 export const createInvoiceSchema = academyInputSchema.extend({
-    invoice: chargeSchema.extend({ id: idSchema, studentId: idSchema }),
+    invoice: chargeSchema.extend({ id: customInvoiceIdSchema, studentId: idSchema }),
 });
 
 export const createClassInvoicesSchema = academyInputSchema.extend({
