@@ -2,8 +2,8 @@ import { FUNCTIONS_REGION } from '@madang/domain/config';
 import { academyInputSchema } from '@madang/domain/fields';
 import { getMemberId } from '@madang/domain/members/roles';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 
+import { logError } from './logError.js';
 import { enforceRateLimit } from './rateLimit.js';
 
 /** `access` value: callers need no account. */
@@ -76,7 +76,7 @@ export const defineCallable = ({ access, schema, handle, rateLimit, options }) =
                     throw error;
                 }
                 // Without `details`, a client cannot tell a server fault from a network failure.
-                logger.error(error);
+                logError('The callable failed', error);
                 throw new HttpsError('internal', 'The handler threw an unexpected error', {
                     errorCode: 'unexpected',
                 });

@@ -4,7 +4,11 @@ import { onSchedule } from 'firebase-functions/scheduler';
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_DAY = '0 4 * * *';
 
-const JOB_TIMEOUT_SECONDS = 540;
+/** A daily job covers all academies, so it has the platform's maximum timeout, and retries. */
+const OPTIONS_BY_SCHEDULE = {
+    [EVERY_MINUTE]: { timeoutSeconds: 60 },
+    [EVERY_DAY]: { timeoutSeconds: 1800, retryCount: 3, minBackoffSeconds: 600 },
+};
 
 /** Defines a job that runs `handle(context)` on `schedule`, a cron expression in Korean time. */
 export const defineJob = ({ schedule, handle }) => ({
@@ -15,7 +19,7 @@ export const defineJob = ({ schedule, handle }) => ({
                 region: FUNCTIONS_REGION,
                 schedule,
                 timeZone: 'Asia/Seoul',
-                timeoutSeconds: JOB_TIMEOUT_SECONDS,
+                ...OPTIONS_BY_SCHEDULE[schedule],
             },
             () => handle(dependencies),
         ),

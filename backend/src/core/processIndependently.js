@@ -1,22 +1,21 @@
 import chunk from 'lodash/chunk.js';
 
+import { logError } from './logError.js';
+
 /**
- * Calls `processItem` for each of `items`, `concurrency` at a time. A failure does not stop the
- * other items: all failures are thrown together at the end.
+ * Calls `processItem` for each of `items`, `concurrency` at a time. A failure is logged and does
+ * not stop the other items. The call rejects at the end if any item failed.
  */
 export const processIndependently = async (items, processItem, { concurrency = 1 } = {}) => {
-    const results = [];
+    let failureCount = 0;
     for (const batch of chunk(items, concurrency)) {
-        results.push(...(await Promise.allSettled(batch.map((item) => processItem(item)))));
+        const results = await Promise.allSettled(batch.map((item) => processItem(item)));
+        for (const { reason } of results.filter(({ status }) => status === 'rejected')) {
+            logError('processItem failed', reason);
+            failureCount += 1;
+        }
     }
-
-    const errors = results
-        .filter(({ status }) => status === 'rejected')
-        .map(({ reason }) => reason);
-    if (errors.length > 0) {
-        throw new AggregateError(
-            errors,
-            `failureCount=${errors.length} of itemCount=${items.length}`,
-        );
+    if (failureCount > 0) {
+        throw new Error(`failureCount=${failureCount} of itemCount=${items.length}`);
     }
 };

@@ -1,12 +1,10 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { getCurrentInstant } from '@madang/domain/dates';
 import { getMemberId } from '@madang/domain/members/roles';
 import { CATEGORIES_BY_TYPE } from '@madang/domain/notifications/categories';
-import * as logger from 'firebase-functions/logger';
 
 import { createMissingDocuments } from '../core/bulkWrites.js';
 import { findAcademyDocuments } from '../core/documents.js';
+import { logError } from '../core/logError.js';
 import { renderText } from './renderText.js';
 
 const PUSH_TIMEOUT_MS = 3000;
@@ -32,11 +30,17 @@ const pushNotification = async (pushSender, notification, recipient) => {
     try {
         await pushSender.send({ notification, pushToken: recipient.pushToken });
     } catch (error) {
-        // A vendor's error message can quote the token or the text.
-        logger.warn(
-            `Push failed for notificationId=${notification.id}: ${error.code ?? error.name}`,
-        );
+        logError(`Push failed for notificationId=${notification.id}`, error);
     }
+};
+
+const waitForPushes = async (pushes) => {
+    let timer;
+    const timeout = new Promise((resolve) => {
+        timer = setTimeout(resolve, PUSH_TIMEOUT_MS);
+    });
+    await Promise.race([Promise.all(pushes), timeout]);
+    clearTimeout(timer);
 };
 
 /**
@@ -47,6 +51,7 @@ const pushNotification = async (pushSender, notification, recipient) => {
  * - `type` and `values`: select and fill the text in messages/.
  * - `target`: `{ type, id }` of the record that the notification opens.
  * - `subjectIds`: the people and records that the text names. Erasing one erases the notification.
+ * - `createdAt` (optional): its position in the inbox. The default is the current instant.
  */
 export const sendNotifications = async ({ db, clock, pushSender }, academyId, messages) => {
     const toMemberId = (authUserId) => getMemberId(academyId, authUserId);
@@ -65,6 +70,6 @@ export const sendNotifications = async ({ db, clock, pushSender }, academyId, me
     const pushes = createdNotifications.map((notification) =>
         pushNotification(pushSender, notification, findMember(notification.recipientId)),
     );
-    await Promise.race([Promise.all(pushes), delay(PUSH_TIMEOUT_MS, null, { ref: false })]);
+    await waitForPushes(pushes);
     return createdNotifications;
 };

@@ -4,6 +4,7 @@ import { applyApproval, applyCheckoutReturn, applyDecline } from '@madang/domain
 import express from 'express';
 import { onRequest } from 'firebase-functions/https';
 
+import { logError } from '../core/logError.js';
 import { PAYMENT_FUNCTION_OPTIONS } from './functionOptions.js';
 import { recordAttemptEvent } from './recordAttemptEvent.js';
 
@@ -49,6 +50,12 @@ const handleConfirmation = async (context, request, response) => {
     return response.sendStatus(204);
 };
 
+/** Replaces the default handler of Express, which logs the error's message. */
+const handleError = (error, _request, response, _next) => {
+    logError('The payment callback failed', error);
+    response.sendStatus(error.status ?? 500);
+};
+
 export const paymentCallbacks = {
     createFunction: (context) =>
         onRequest(
@@ -60,6 +67,7 @@ export const paymentCallbacks = {
                 .get('/cancel', (_request, response) => sendExitPage(response))
                 .post('/confirmation', (request, response) =>
                     handleConfirmation(context, request, response),
-                ),
+                )
+                .use(handleError),
         ),
 };

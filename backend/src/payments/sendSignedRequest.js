@@ -23,7 +23,8 @@ export const sendSignedRequest = async ({ url, secret, payload }) => {
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (!response.ok) {
-        throw new Error(`POST ${url} returned status=${response.status}`);
+        const error = new Error(`POST ${url} returned status=${response.status}`);
+        throw Object.assign(error, { code: response.status });
     }
     return response;
 };

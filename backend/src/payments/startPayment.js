@@ -5,11 +5,11 @@ import { getMemberId } from '@madang/domain/members/roles';
 import { isInvoicePayable } from '@madang/domain/tuition/invoices';
 import { startPaymentSchema } from '@madang/domain/tuition/schemas';
 import { HttpsError } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 
 import { readAcademy } from '../academies/readAcademy.js';
 import { createPermissionError, defineCallable, SIGNED_IN } from '../core/defineCallable.js';
 import { findAcademyDocument } from '../core/documents.js';
+import { logError } from '../core/logError.js';
 import { createStatusError } from '../tuition/createStatusError.js';
 import { PAYMENT_FUNCTION_OPTIONS } from './functionOptions.js';
 
@@ -75,7 +75,7 @@ export const startPayment = defineCallable({
         try {
             return await paymentProvider.createCheckout(order);
         } catch (error) {
-            logger.error(error);
+            logError(`Checkout failed for invoiceId=${invoiceId}`, error);
             throw createUnavailableError(
                 `The provider created no checkout for invoiceId=${invoiceId}`,
             );
