@@ -1,11 +1,23 @@
 import { registerAcademySchema } from '@madang/domain/academies/schemas';
 import { getCurrentInstant } from '@madang/domain/dates';
 import { createMember } from '@madang/domain/members/member';
+import { HttpsError } from 'firebase-functions/https';
 
 import { writeAuditLog } from '../core/auditLog.js';
 import { defineCallable, SIGNED_IN } from '../core/defineCallable.js';
+import { queryAcademyDocuments } from '../core/documents.js';
 import { runIdempotentCreate } from '../core/transactions.js';
 import { generateUnusedJoinCode } from './joinCodes.js';
+
+/** A closed academy keeps its invoices and audit logs, which an operator of its id could read. */
+const assertNeverRegistered = async ({ db, transaction, academyId }) => {
+    const logs = await transaction.get(queryAcademyDocuments(db, 'auditLogs', academyId).limit(1));
+    if (!logs.empty) {
+        throw new HttpsError('already-exists', `academyId=${academyId} was closed`, {
+            errorCode: 'idConflict',
+        });
+    }
+};
 
 export const registerAcademy = defineCallable({
     access: SIGNED_IN,
@@ -16,6 +28,7 @@ export const registerAcademy = defineCallable({
 
         return runIdempotentCreate(context, target, async (scope) => {
             const { db, clock, caller, transaction } = scope;
+            await assertNeverRegistered(scope);
             const joinCode = await generateUnusedJoinCode(scope);
             const createdAt = getCurrentInstant(clock);
             const operator = createMember({

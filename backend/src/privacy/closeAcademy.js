@@ -1,3 +1,4 @@
+import { commitAuditLog } from '../core/auditLog.js';
 import { deleteMatchingDocuments } from '../core/bulkWrites.js';
 import { queryAcademyDocuments, readAcademyCollection } from '../core/documents.js';
 import { processIndependently } from '../core/processIndependently.js';
@@ -28,6 +29,7 @@ export const closeAcademy = async (context, lastOperator) => {
     const members = await readAcademyCollection(scope, 'members');
     const otherMembers = members.filter(({ id }) => id !== lastOperator.id);
     await Promise.all(otherMembers.map(({ id }) => db.doc(`members/${id}`).delete()));
+    await commitAuditLog(scope, 'closeAcademy', { memberId: lastOperator.id });
     await db.doc(`academies/${academyId}`).delete();
     for (const collection of DELETED_COLLECTIONS) {
         await deleteMatchingDocuments(queryAcademyDocuments(db, collection, academyId));

@@ -1,3 +1,4 @@
+import { isStaff, STAFF_ROLES } from '@madang/domain/members/roles';
 import { unlinkGuardian } from '@madang/domain/students/guardians';
 
 import { commitAuditLog } from '../core/auditLog.js';
@@ -59,10 +60,26 @@ const reassignClasses = async (scope, member) => {
     );
 };
 
+/** A driver and the recipient of a staff invite are typed names, with no user id. */
+const eraseTypedStaffName = async ({ db, academyId }, name) => {
+    await updateMatchingDocuments(
+        queryAcademyDocuments(db, 'shuttleRuns', academyId).where('driverName', '==', name),
+        { driverName: '' },
+    );
+    await deleteMatchingDocuments(
+        queryAcademyDocuments(db, 'invites', academyId)
+            .where('role', 'in', STAFF_ROLES)
+            .where('recipientName', '==', name),
+    );
+};
+
 /** The member is deleted last, so that an interrupted erasure can be repeated. */
 export const eraseMember = async (context, member, { includesChildren }) => {
     const scope = { ...context, academyId: member.academyId };
-    await reassignClasses(scope, member);
+    if (isStaff(member)) {
+        await reassignClasses(scope, member);
+        await eraseTypedStaffName(scope, member.name);
+    }
     for (const child of await readChildren(scope, member.authUserId)) {
         const hasOtherGuardian = child.guardianIds.length > 1;
         if (includesChildren && !hasOtherGuardian) {
