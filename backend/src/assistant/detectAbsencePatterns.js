@@ -9,7 +9,7 @@ import differenceBy from 'lodash/differenceBy.js';
 import orderBy from 'lodash/orderBy.js';
 
 import { defineJob, EVERY_DAY } from '../core/defineJob.js';
-import { readAcademyCollection } from '../core/documents.js';
+import { findAcademyDocument, readAcademyCollection } from '../core/documents.js';
 import { processIndependently } from '../core/processIndependently.js';
 
 /** Covers the last six classes of a weekly student, with two closed weeks among them. */
@@ -31,6 +31,10 @@ const findPatterns = async (scope) => {
         .map(([studentId]) => studentId);
 
     const findStudentPattern = async (studentId) => {
+        const student = await findAcademyDocument(scope, 'students', studentId);
+        if (student?.status !== 'active') {
+            return null;
+        }
         const rows = await readAcademyCollection(
             scope,
             'attendance',

@@ -20,9 +20,9 @@ import { notifyMakeUp } from './notifyMakeUp.js';
 const readCancellationsFrom = (scope, date) =>
     readAcademyCollection(scope, 'classCancellations', ['endDate', '>=', date]);
 
-/** An absence is excused by a staff mark or by a guardian's report, as the roster shows it. */
-const assertExcusedAbsence = async (scope, student, { classId, date }) => {
-    const absenceId = getAttendanceId({ classId, date, studentId: student.id });
+/** Returns the student's row in the class on `date` as the roster shows it, or undefined. */
+const findRosterRow = async (scope, student, { classId, date }) => {
+    const rowId = getAttendanceId({ classId, date, studentId: student.id });
     const readById = async (collection, id) => [
         ...(await findAcademyDocuments(scope, collection, [id])).values(),
     ];
@@ -30,7 +30,7 @@ const assertExcusedAbsence = async (scope, student, { classId, date }) => {
         date,
         students: [student],
         classSessions: await readById('classSessions', classId),
-        attendanceRows: await readById('attendance', absenceId),
+        attendanceRows: await readById('attendance', rowId),
         cancellations: await readCancellationsFrom(scope, date),
         absenceReports: await readAcademyCollection(
             scope,
@@ -39,13 +39,17 @@ const assertExcusedAbsence = async (scope, student, { classId, date }) => {
             ['endDate', '>=', date],
         ),
     });
+    return row;
+};
+
+/** An absence is excused by a staff mark or by a guardian's report. */
+const assertExcusedAbsence = async (scope, student, absence) => {
+    const row = await findRosterRow(scope, student, absence);
     if (row?.state !== 'excused') {
         throw new HttpsError(
             'failed-precondition',
-            `attendanceId=${absenceId} has state=${row?.state}`,
-            {
-                errorCode: 'absenceNotExcused',
-            },
+            `studentId=${student.id} has state=${row?.state} on date=${absence.date}`,
+            { errorCode: 'absenceNotExcused' },
         );
     }
 };
@@ -58,11 +62,13 @@ const createBooking = async (scope, { studentId, absence, classId, date }) => {
     await assertExcusedAbsence(scope, student, absence);
 
     const makeUpForId = getAttendanceId({ ...absence, studentId });
-    const earlierBookings = await readAcademyCollection(scope, 'attendance', [
+    const [earlierBooking] = await readAcademyCollection(scope, 'attendance', [
         'makeUpForId',
         '==',
         makeUpForId,
     ]);
+    // A booking leaves the roster when its class is cancelled, moved or deleted.
+    const isBooked = earlierBooking && (await findRosterRow(scope, student, earlierBooking));
     const slotRefusal = getMakeUpRefusal({
         student,
         classSession,
@@ -72,7 +78,7 @@ const createBooking = async (scope, { studentId, absence, classId, date }) => {
         attendanceRows: await readAcademyCollection(scope, 'attendance', ['date', '==', date]),
         cancellations: await readCancellationsFrom(scope, date),
     });
-    const errorCode = earlierBookings.length > 0 ? 'makeUpAlreadyBooked' : slotRefusal;
+    const errorCode = isBooked ? 'makeUpAlreadyBooked' : slotRefusal;
     if (errorCode) {
         throw new HttpsError(
             'failed-precondition',
@@ -85,6 +91,9 @@ const createBooking = async (scope, { studentId, absence, classId, date }) => {
         ...createAttendanceRow({ classSession, student, date, kind: 'makeUp' }),
         makeUpForId,
     };
+    if (earlierBooking) {
+        transaction.delete(db.doc(`attendance/${earlierBooking.id}`));
+    }
     transaction.set(db.doc(`attendance/${row.id}`), row);
     return row;
 };

@@ -1,4 +1,7 @@
 import { getNextDateOnWeekday } from '@madang/domain/dates';
+import map from 'lodash/map.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 
 import {
     findAcademyDocument,
@@ -6,6 +9,13 @@ import {
     readAcademyCollection,
 } from '../core/documents.js';
 import { defineInboxSync } from './defineInboxSync.js';
+
+/** Returns whether the class occurs on a date that is in both `range` and an enrollment. */
+const isEnrolledInRange = (student, { id, weekday }, range) =>
+    student.enrollments.some(({ classId, startDate, endDate }) => {
+        const firstDate = getNextDateOnWeekday(max([startDate, range.startDate]), weekday);
+        return classId === id && firstDate <= min([endDate, range.endDate]);
+    });
 
 /** Returns the student's classes, booked make-ups included, that fall on a reported date. */
 const readAffectedClasses = async (scope, student, { startDate, endDate }) => {
@@ -16,10 +26,16 @@ const readAffectedClasses = async (scope, student, { startDate, endDate }) => {
         ['date', '>=', startDate],
         ['date', '<=', endDate],
     );
-    const classIds = [...student.classIds, ...storedRows.map(({ classId }) => classId)];
+    const bookedClassIds = map(
+        storedRows.filter(({ makeUpForId }) => makeUpForId !== null),
+        'classId',
+    );
+    const classIds = [...student.classIds, ...bookedClassIds];
     const classesById = await findAcademyDocuments(scope, 'classSessions', classIds);
     return [...classesById.values()].filter(
-        ({ weekday }) => getNextDateOnWeekday(startDate, weekday) <= endDate,
+        (classSession) =>
+            bookedClassIds.includes(classSession.id) ||
+            isEnrolledInRange(student, classSession, { startDate, endDate }),
     );
 };
 

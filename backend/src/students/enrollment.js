@@ -13,16 +13,13 @@ import { assertNotRiding, readRunningRideEvents } from '../shuttle/riders.js';
  */
 export const prepareClassChange = async (scope, student, { classIds, effectiveDate }) => {
     const today = getToday(scope.clock);
-    const isOngoing = (classId) =>
-        student.enrollments.some(
-            (enrollment) => enrollment.classId === classId && enrollment.endDate === null,
-        );
-    const joinedClassIds = classIds.filter((classId) => !isOngoing(classId));
+    const seatDate = max([today, effectiveDate]);
+    const ongoingClassIds = student.enrollments
+        .filter(({ startDate, endDate }) => startDate <= seatDate && endDate === null)
+        .map(({ classId }) => classId);
+    const joinedClassIds = classIds.filter((classId) => !ongoingClassIds.includes(classId));
     const joinedClasses = await requireAcademyDocuments(scope, 'classSessions', joinedClassIds);
-    await assertFreeSeats(scope, joinedClasses, {
-        studentId: student.id,
-        date: max([today, effectiveDate]),
-    });
+    await assertFreeSeats(scope, joinedClasses, { studentId: student.id, date: seatDate });
 
     const enrollments = changeEnrollments(student.enrollments, classIds, effectiveDate);
     return { enrollments, classIds: getSeatClassIds(enrollments, today) };

@@ -1,4 +1,4 @@
-import { OPERATOR_ROLES } from '@madang/domain/members/roles';
+import { getMemberId, OPERATOR_ROLES } from '@madang/domain/members/roles';
 import { unlinkGuardian } from '@madang/domain/students/guardians';
 import { removeGuardianSchema } from '@madang/domain/students/schemas';
 
@@ -11,7 +11,8 @@ import { readOpenInvites, writeInviteRevocations } from '../invites/invites.js';
 import { querySubjectNotifications } from '../notifications/subjects.js';
 
 const revokeAccess = async (scope, { studentId, guardianId }) => {
-    const { db, transaction } = scope;
+    const { db, transaction, academyId } = scope;
+    await requireAcademyDocument(scope, 'members', getMemberId(academyId, guardianId));
     const student = await requireAcademyDocument(scope, 'students', studentId);
     const guardianInvites = (await readOpenInvites(scope)).filter(
         ({ createdBy, studentIds }) => createdBy === guardianId && studentIds.includes(studentId),
