@@ -20,8 +20,10 @@ const createRider = async (scope, { id, runId, studentId, at: tappedAt }) => {
     const [student] = await reserveRiders(scope, [studentId]);
 
     const stop = route && findStudentStop(route, student, run.direction);
-    const at = min([tappedAt, getCurrentInstant(clock)]);
-    transaction.create(db.doc(`rideEvents/${id}`), createRideEvent({ id, run, student, stop, at }));
+    // createdAt selects the newest event of a rider, so it never comes from a phone's clock.
+    const createdAt = getCurrentInstant(clock);
+    const rideEvent = createRideEvent({ id, run, student, stop, at: min([tappedAt, createdAt]) });
+    transaction.create(db.doc(`rideEvents/${id}`), { ...rideEvent, createdAt });
 };
 
 export const addShuttleRider = defineCallable({

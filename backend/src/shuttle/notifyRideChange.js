@@ -1,5 +1,6 @@
-import { toKoreaTime } from '@madang/domain/dates';
+import { getCurrentInstant, toKoreaTime } from '@madang/domain/dates';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
+import min from 'lodash/min.js';
 
 import { defineTrigger } from '../core/defineTrigger.js';
 import { findAcademyDocument } from '../core/documents.js';
@@ -30,6 +31,8 @@ export const notifyRideChange = defineTrigger({
             type: isUndo ? 'rideCorrected' : TYPES_BY_STATE[state],
             values: { context: state, routeName, time: toKoreaTime(at) },
             target: { type: 'ride', id: studentId },
+            // Events arrive in any order, so the tap time orders the inbox.
+            createdAt: min([at, getCurrentInstant(context.clock)]),
         });
     },
 });

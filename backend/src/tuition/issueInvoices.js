@@ -2,14 +2,15 @@ import { getCurrentInstant, getToday } from '@madang/domain/dates';
 import { listStudentPrograms } from '@madang/domain/students/enrollments';
 import { createUnpaidInvoice } from '@madang/domain/tuition/invoices';
 import chunk from 'lodash/chunk.js';
+import differenceBy from 'lodash/differenceBy.js';
 import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 
 import { createMissingDocuments } from '../core/bulkWrites.js';
 import { findAcademyDocuments } from '../core/documents.js';
 import { addressToGuardians } from '../notifications/recipients.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 
-/** An interruption leaves at most this many invoices without their notification. */
 const BATCH_SIZE = 200;
 
 /** Returns an invoice for each of `charges`: `{ student, id, amountKrw, dueDate }` and overrides. */
@@ -36,13 +37,25 @@ export const buildInvoiceMessage = (student, { id, amountKrw, dueDate }) =>
         target: { type: 'invoice', id },
     });
 
-/** Creates the invoices of `charges` that do not exist yet, and notifies their guardians. */
+const readUnpaidInvoices = async (scope, invoices) => {
+    const invoicesById = await findAcademyDocuments(scope, 'invoices', map(invoices, 'id'));
+    return [...invoicesById.values()].filter(({ status }) => status === 'unpaid');
+};
+
+/**
+ * Creates the invoices of `charges` that do not exist yet, and notifies their guardians. It also
+ * sends the notifications that an interrupted call left out.
+ */
 export const issueInvoices = async (scope, charges) => {
     const chargesById = keyBy(charges, 'id');
     let createdCount = 0;
     for (const invoices of chunk(await buildInvoices(scope, charges), BATCH_SIZE)) {
         const createdInvoices = await createMissingDocuments(scope.db, 'invoices', invoices);
-        const messages = createdInvoices.map((invoice) =>
+        const earlierInvoices = await readUnpaidInvoices(
+            scope,
+            differenceBy(invoices, createdInvoices, 'id'),
+        );
+        const messages = [...createdInvoices, ...earlierInvoices].map((invoice) =>
             buildInvoiceMessage(chargesById[invoice.id].student, invoice),
         );
         await sendNotifications(scope, scope.academyId, messages);
