@@ -1,12 +1,20 @@
+import { generateId } from '@madang/domain/ids';
 import {
     buildAcademy,
     buildClassSession,
+    buildInvoice,
     buildMember,
+    buildRideEvent,
+    buildShuttleRun,
     buildStudent,
 } from '@madang/domain/test/builders';
+import sortBy from 'lodash/sortBy.js';
 
 import { queryAcademyDocuments, readDocuments } from '../../src/core/documents.js';
 import { createTestBackend, db } from './backend.js';
+
+/** Returns a signed-in caller who has no membership. */
+export const createUser = () => ({ authUserId: generateId() });
 
 /** Stores a new academy with one member of each role, and returns helpers bound to it. */
 export const createTestAcademy = async (serviceOverrides) => {
@@ -29,6 +37,10 @@ export const createTestAcademy = async (serviceOverrides) => {
         db.doc(`academies/${academyId}`).set(academy),
     ]);
 
+    const callAs = (user, name, input) => backend.callFunction(user, name, { academyId, ...input });
+    const listDocuments = (collection) =>
+        readDocuments(queryAcademyDocuments(db, collection, academyId));
+
     return {
         ...academy,
         ...backend,
@@ -49,8 +61,22 @@ export const createTestAcademy = async (serviceOverrides) => {
                 'students',
                 buildStudent({ guardianIds: [parent.authUserId], ...overrides }),
             ),
-        callAs: (user, name, input) => backend.callFunction(user, name, { academyId, ...input }),
-        listDocuments: (collection) =>
-            readDocuments(queryAcademyDocuments(db, collection, academyId)),
+        /** Adds a running run whose attendant is `instructor`. */
+        addShuttleRun: (overrides) =>
+            addDocument(
+                'shuttleRuns',
+                buildShuttleRun({ attendantId: instructor.authUserId, ...overrides }),
+            ),
+        addRideEvent: (overrides) => addDocument('rideEvents', buildRideEvent(overrides)),
+        addInvoice: (overrides) => addDocument('invoices', buildInvoice(overrides)),
+        callAs,
+        callAsOperator: (name, input) => callAs(operator, name, input),
+        callAsInstructor: (name, input) => callAs(instructor, name, input),
+        listDocuments,
+        /** Returns `field` of each notification of `member`, oldest first. */
+        listInbox: async (member, field = 'type') =>
+            sortBy(await listDocuments('notifications'), ['createdAt', field])
+                .filter(({ recipientId }) => recipientId === member.authUserId)
+                .map((notification) => notification[field]),
     };
 };

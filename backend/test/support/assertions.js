@@ -12,3 +12,10 @@ export const assertRefusal = (call, errorCode, expectedDetails) =>
         assertFields(error.details, { errorCode, ...expectedDetails });
         return true;
     });
+
+/** Returns the `errorCode` with which `call` rejects, or 'succeeded'. */
+export const getOutcome = (call) =>
+    call.then(
+        () => 'succeeded',
+        (error) => error.details.errorCode,
+    );
