@@ -49,10 +49,15 @@ export const listDates = (startDate, endDate) =>
         addDays(startDate, dayIndex),
     );
 
-/** Returns the dates of the week that contains `date`, from Monday through Sunday. */
+/** Returns the Monday and the Sunday of the week that contains `date`. */
+export const getWeekRange = (date) => {
+    const startDate = moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
+    return { startDate, endDate: addDays(startDate, 6) };
+};
+
 export const listWeekDates = (date) => {
-    const monday = moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
-    return listDates(monday, addDays(monday, 6));
+    const { startDate, endDate } = getWeekRange(date);
+    return listDates(startDate, endDate);
 };
 
 /** Both bounds are inclusive. A null `endDate` means that the range is open-ended. */

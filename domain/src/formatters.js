@@ -33,6 +33,8 @@ export const createFormatters = (language) => {
     const patterns = PATTERNS[language];
     const applyPattern = (date, pattern) => moment.utc(date).locale(language).format(pattern);
     const formatMonthDay = (date) => applyPattern(date, patterns.monthDay);
+    const formatShortWeekday = (weekday) => moment.localeData(language).weekdaysShort()[weekday];
+    const formatTimeRange = ({ start, end }) => (end ? `${start}–${end}` : start);
 
     return {
         formatDate: (date) => applyPattern(date, patterns.date),
@@ -51,8 +53,9 @@ export const createFormatters = (language) => {
                 .locale(language)
                 .from(nowMs),
         formatWeekday: (weekday) => moment.localeData(language).weekdays()[weekday],
-        formatShortWeekday: (weekday) => moment.localeData(language).weekdaysShort()[weekday],
-        formatTimeRange: ({ start, end }) => `${start}–${end}`,
+        formatShortWeekday,
+        formatTimeRange,
+        formatWeeklyTime: (slot) => `${formatShortWeekday(slot.weekday)} ${formatTimeRange(slot)}`,
         formatKrw: (amountKrw) =>
             language === 'ko'
                 ? `${numberFormat.format(amountKrw)}원`

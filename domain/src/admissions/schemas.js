@@ -70,6 +70,8 @@ export const updateApplicationSchema = applicationInputSchema.extend({
     application: applicationSchema,
 });
 
+export const contactConfirmationSchema = z.boolean().refine(Boolean, 'contactRequired');
+
 export const approvalSchema = z.object({
     classIds: createIdListSchema(MAX_STUDENT_CLASS_COUNT).min(1, 'classRequired'),
     shuttleStopId: idSchema.nullable().default(null),

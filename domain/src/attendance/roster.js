@@ -6,7 +6,7 @@ import { isDateInRange } from '../dates.js';
 import { isEnrolledOnDate, isOnLeave } from '../students/enrollments.js';
 import { createAttendanceRow } from './rows.js';
 
-const listHeldClasses = ({ date, classSessions, cancellations }) =>
+export const listHeldClasses = ({ date, classSessions, cancellations }) =>
     classSessions.filter((classSession) => isHeldOnDate(classSession, date, cancellations));
 
 const listAttendingStudents = ({ date, students }) =>

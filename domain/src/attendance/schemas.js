@@ -14,6 +14,8 @@ const markSchema = z.object({
     kind: z.enum(GUEST_KINDS).optional(),
 });
 
+export const guestFormSchema = markSchema.pick({ classId: true, studentId: true, kind: true });
+
 export const generateAttendanceRowsSchema = academyInputSchema.extend({ date: dateSchema });
 
 export const saveAttendanceMarksSchema = academyInputSchema.extend({

@@ -1,4 +1,5 @@
-export const ATTENDANCE_STATES = ['expected', 'present', 'late', 'absent', 'excused'];
+export const MARKED_STATES = ['present', 'late', 'absent', 'excused'];
+export const ATTENDANCE_STATES = ['expected', ...MARKED_STATES];
 
 /** The kinds of row that add a student to one date of a class without an enrollment. */
 export const GUEST_KINDS = ['makeUp', 'walkIn'];

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import {
     academyInputSchema,
     createTextSchema,
+    createTypedIntegerSchema,
     dateRangeSchema,
+    dateSchema,
     idSchema,
     MAX_NAME_LENGTH,
     nameSchema,
@@ -25,10 +27,7 @@ const classFields = {
     start: timeSchema,
     end: timeSchema,
     room: createTextSchema(MAX_NAME_LENGTH).default(''),
-    capacity: z
-        .int('invalidCapacity')
-        .min(MIN_CAPACITY, 'invalidCapacity')
-        .max(MAX_CAPACITY, 'invalidCapacity'),
+    capacity: createTypedIntegerSchema(MIN_CAPACITY, MAX_CAPACITY, 'invalidCapacity'),
     planNote: noteSchema.default(''),
 };
 
@@ -53,6 +52,8 @@ export const saveClassSessionsSchema = academyInputSchema.extend({
 export const deleteClassSessionSchema = academyInputSchema.extend({ classId: idSchema });
 
 export const cancellationFormSchema = dateRangeSchema.safeExtend({ reason: reasonSchema });
+
+export const classCancellationFormSchema = z.object({ date: dateSchema, reason: reasonSchema });
 
 /** A null `classId` closes the whole academy. */
 export const createCancellationSchema = academyInputSchema.extend({

@@ -26,6 +26,10 @@ export const createInviteSchema = academyInputSchema
         error: 'invalidInput',
     });
 
+export const guardianInviteFormSchema = z.object({
+    studentIds: createIdListSchema(MAX_INVITE_STUDENT_COUNT).min(1, 'childRequired'),
+});
+
 export const revokeInviteSchema = academyInputSchema.extend({ inviteId: idSchema });
 
 export const redeemInviteSchema = z.object({

@@ -25,3 +25,8 @@ export const signInSchema = z.object({
 });
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+export const passwordChangeSchema = z.object({
+    currentPassword: signInSchema.shape.password,
+    newPassword: newPasswordSchema,
+});

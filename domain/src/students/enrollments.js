@@ -56,3 +56,13 @@ export const changeEnrollments = (enrollments, classIds, effectiveDate) => {
         .map((classId) => ({ classId, startDate: effectiveDate, endDate: null }));
     return [...earlierEnrollments, ...newEnrollments];
 };
+
+/** Returns `active`, `onLeave` or `withdrawn`. */
+export const getStudentStatus = (student, date) =>
+    student.status === 'active' && isOnLeave(student, date) ? 'onLeave' : student.status;
+
+/** Returns the parts of `leaves` that lie before `date`. */
+export const listLeavesBefore = (leaves, date) =>
+    leaves
+        .filter(({ startDate }) => startDate < date)
+        .map((leave) => (leave.endDate < date ? leave : { ...leave, endDate: addDays(date, -1) }));
