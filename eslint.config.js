@@ -48,6 +48,7 @@ export default [
         files: ['web/**', 'e2e/**', 'dev/preview/**', 'dev/web/**'],
         languageOptions: { globals: globals.browser },
     },
+    { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
     restrictImports(['backend/**', 'web/**'], []),
     restrictImports(['domain/**'], [NO_FIREBASE_IMPORTS, NO_REACT_IMPORTS]),
     restrictImports(['mobile/**', 'web/src/**'], [NO_FIREBASE_IMPORTS]),

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import AppFrame from './components/layout/AppFrame';
+import RootNavigator from './navigation/RootNavigator';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import { createRuntime, startRuntime } from './src/runtime';
+
+/** `services` holds everything that differs between entry points. See docs/architecture.md. */
+const App = ({ services }) => {
+    const [runtime, setRuntime] = useState(null);
+
+    useEffect(() => {
+        createRuntime(services).then(setRuntime);
+    }, [services]);
+
+    useEffect(() => (runtime ? startRuntime(runtime) : undefined), [runtime]);
+
+    if (!runtime) {
+        return null;
+    }
+    return (
+        <RuntimeContext value={runtime}>
+            <I18nextProvider i18n={runtime.i18n}>
+                <GestureHandlerRootView style={styles.root}>
+                    <SafeAreaProvider>
+                        <AppFrame>
+                            <RootNavigator />
+                        </AppFrame>
+                    </SafeAreaProvider>
+                </GestureHandlerRootView>
+            </I18nextProvider>
+        </RuntimeContext>
+    );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
+
+export default App;

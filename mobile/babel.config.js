@@ -1,0 +1,7 @@
+module.exports = {
+    presets: ['module:@react-native/babel-preset'],
+    // zod uses `export * as`, which the preset does not transform.
+    plugins: ['@babel/plugin-transform-export-namespace-from'],
+    // Leaves Paper's unused components out of release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+};

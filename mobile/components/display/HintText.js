@@ -1,0 +1,5 @@
+import AppText from './AppText';
+
+const HintText = (props) => <AppText variant="secondary" color="onSurfaceVariant" {...props} />;
+
+export default HintText;

@@ -1,0 +1,33 @@
+const TRANSFORMED_PACKAGES = [
+    'react-native',
+    '@react-native',
+    '@react-navigation',
+    'standard-navigation',
+    '@?firebase',
+    '@hyunbinseo',
+    '@hookform',
+    'nanoid',
+];
+
+const createProject = (platform) => ({
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    transform: {
+        '\\.m?js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+});
+
+module.exports = {
+    projects: ['ios', 'android'].map(createProject),
+    maxWorkers: 2,
+    workerIdleMemoryLimit: '1500MB',
+    testTimeout: 120_000,
+    // Firestore leaves a 45-second timer behind after terminate().
+    forceExit: true,
+};

@@ -1,0 +1,3 @@
+import { bindCallable } from './firebase';
+
+export const getServerTime = bindCallable('getServerTime');

@@ -1,0 +1,20 @@
+import { createFormatters } from '@madang/domain/formatters';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Returns `t`, `language`, the formatters of that language, and `describeFailure`. */
+export const useText = () => {
+    const { t, i18n } = useTranslation();
+    const { language } = i18n;
+
+    return useMemo(
+        () => ({
+            ...createFormatters(language),
+            t,
+            language,
+            describeFailure: ({ errorCode, ...values }) =>
+                t([`errors.${errorCode}`, 'errors.unexpected'], { replace: values }),
+        }),
+        [t, language],
+    );
+};
