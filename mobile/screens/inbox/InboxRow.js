@@ -1,0 +1,34 @@
+import { CATEGORIES_BY_TYPE } from '@madang/domain/notifications/categories';
+import { StyleSheet } from 'react-native';
+
+import { HintText, IconTile, ListRow, Stack, StatusPill } from '../../components';
+import { useOpenNotification } from '../../src/hooks/useOpenNotification';
+import { useText } from '../../src/hooks/useText';
+import { CATEGORY_APPEARANCE } from '../../src/theme/statuses';
+
+const InboxRow = ({ notification, timeText }) => {
+    const { t } = useText();
+    const openNotification = useOpenNotification();
+
+    return (
+        <ListRow
+            leading={<IconTile {...CATEGORY_APPEARANCE[CATEGORIES_BY_TYPE[notification.type]]} />}
+            title={notification.title}
+            subtitle={notification.body}
+            subtitleLineCount={2}
+            trailing={
+                <Stack gap="xs" style={styles.status}>
+                    <HintText variant="caption">{timeText}</HintText>
+                    {notification.readAt === null && (
+                        <StatusPill tone="primary" label={t('inbox.unread')} />
+                    )}
+                </Stack>
+            }
+            onPress={() => openNotification(notification)}
+        />
+    );
+};
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-end' } });
+
+export default InboxRow;

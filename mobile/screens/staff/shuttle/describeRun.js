@@ -1,0 +1,4 @@
+import { joinDetails } from '@madang/domain/formatters';
+
+export const describeRun = ({ routeName, direction }, t) =>
+    joinDetails(routeName, t(`shuttle.directions.${direction}`));

@@ -1,0 +1,222 @@
+import { MINUTE_MS } from '@madang/domain/dates';
+import { joinDetails } from '@madang/domain/formatters';
+import { filterStudents } from '@madang/domain/students/search';
+import { getDueDate } from '@madang/domain/tuition/billing';
+import { previewBilling } from '@madang/domain/tuition/billingPreview';
+import { chargeSchema } from '@madang/domain/tuition/schemas';
+import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { useState } from 'react';
+
+import {
+    ActionBar,
+    AmountField,
+    AppText,
+    Button,
+    CardList,
+    FilterChips,
+    Footer,
+    HeroCard,
+    Icon,
+    ListRow,
+    LiveContent,
+    NameBadge,
+    Row,
+    Screen,
+    Section,
+    Sheet,
+    StateMessage,
+} from '../../../components';
+import { billMonth, queryMonthInvoices, queryTuitionPlans } from '../../../src/api/tuition';
+import { useAction } from '../../../src/hooks/useAction';
+import { useClasses } from '../../../src/hooks/useClasses';
+import { useMembership } from '../../../src/hooks/useMembership';
+import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
+import { useSheet } from '../../../src/hooks/useSheet';
+import { useText } from '../../../src/hooks/useText';
+import { useToday } from '../../../src/hooks/useTime';
+import { useToastMessage } from '../../../src/hooks/useToastMessage';
+import { toTextOption } from '../../options';
+import TuitionPlanSheet from './TuitionPlanSheet';
+
+const BILLING_TIMEOUT_MS = MINUTE_MS;
+
+const amountFormSchema = chargeSchema.pick({ amountKrw: true });
+
+const AmountSheet = ({ line, onChange, onClose }) => {
+    const { t } = useText();
+    const form = useSchemaForm(amountFormSchema, { amountKrw: String(line.amountKrw) });
+    const submit = form.handleSubmit(({ amountKrw }) => {
+        onChange(amountKrw);
+        onClose();
+    });
+    return (
+        <Sheet
+            title={line.student.name}
+            message={t('billing.changeAmountHint')}
+            onClose={onClose}
+            footer={<Button label={t('common.done')} onPress={submit} />}
+        >
+            <AmountField control={form.control} name="amountKrw" label={t('tuition.amount')} />
+        </Sheet>
+    );
+};
+
+const BillingLine = ({ line, billingMonth, onOpenSheet }) => {
+    const { t, formatKrw } = useText();
+    const { student, plan, skipReason, amountKrw } = line;
+    const nameProps = { leading: <NameBadge name={student.name} />, title: student.name };
+
+    if (skipReason) {
+        return (
+            <ListRow
+                {...nameProps}
+                subtitle={t(`billing.skipReasons.${skipReason}`)}
+                onPress={skipReason === 'noPlan' ? () => onOpenSheet('plan', line) : undefined}
+            />
+        );
+    }
+    return (
+        <ListRow
+            {...nameProps}
+            subtitle={joinDetails(
+                t('tuition.dueOn', { date: getDueDate(billingMonth, plan.billingDay) }),
+                plan.discountKrw > 0 && plan.discountName,
+            )}
+            trailing={
+                <Row gap="xs">
+                    <AppText variant="bodyBold" isCompact>
+                        {formatKrw(amountKrw)}
+                    </AppText>
+                    <Icon name="pencil-outline" size={16} color="onSurfaceVariant" />
+                </Row>
+            }
+            onPress={() => onOpenSheet('amount', line)}
+        />
+    );
+};
+
+const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
+    const { t, formatKrw } = useText();
+    const navigation = useNavigation();
+    const { academyId, academy } = useMembership();
+    const displayToast = useToastMessage();
+    const sheet = useSheet();
+    const [program, setProgram] = useState(null);
+    const [amountOverrides, setAmountOverrides] = useState({});
+    const action = useAction(billMonth, {
+        timeoutMs: BILLING_TIMEOUT_MS,
+        onSuccess: ({ createdCount }) => {
+            displayToast(t('billing.created', { count: createdCount }));
+            navigation.goBack();
+        },
+    });
+
+    const programStudents = filterStudents(students, { program, classSessions, today: useToday() });
+    const [skippedLines, billedLines] = partition(
+        previewBilling({ ...data, billingMonth, students: programStudents, amountOverrides }),
+        'skipReason',
+    );
+    const createInvoices = () =>
+        action.run({
+            academyId,
+            billingMonth,
+            charges: billedLines.map(({ id, amountKrw }) => ({ studentId: id, amountKrw })),
+        });
+
+    const header = (
+        <>
+            <HeroCard
+                caption={t('tuition.monthlyTuition', { month: billingMonth })}
+                title={formatKrw(sumBy(billedLines, 'amountKrw'))}
+            />
+            <FilterChips
+                options={[
+                    { value: null, label: t('common.all') },
+                    ...academy.programs.map(toTextOption),
+                ]}
+                value={program}
+                onChange={setProgram}
+            />
+        </>
+    );
+    return (
+        <>
+            <CardList
+                header={header}
+                sections={[
+                    { key: 'billed', data: billedLines },
+                    {
+                        key: 'skipped',
+                        data: sortBy(
+                            skippedLines,
+                            ({ skipReason }) => skipReason === 'alreadyBilled',
+                        ),
+                    },
+                ]}
+                renderSectionHeader={(section) => (
+                    <Section
+                        title={t(`billing.sections.${section.key}`, {
+                            studentCount: section.data.length,
+                        })}
+                    />
+                )}
+                renderRow={(line) => (
+                    <BillingLine line={line} billingMonth={billingMonth} onOpenSheet={sheet.open} />
+                )}
+                emptyState={
+                    <StateMessage
+                        icon="account-group-outline"
+                        title={t('billing.empty')}
+                        message={t('billing.emptyHint')}
+                    />
+                }
+            />
+            <Footer>
+                <ActionBar
+                    action={action}
+                    label={
+                        billedLines.length > 0
+                            ? t('billing.create', { count: billedLines.length })
+                            : t('billing.empty')
+                    }
+                    isDisabled={billedLines.length === 0}
+                    onPress={createInvoices}
+                />
+            </Footer>
+            {sheet.name === 'amount' && (
+                <AmountSheet
+                    line={sheet.subject}
+                    onChange={(amountKrw) =>
+                        setAmountOverrides({ ...amountOverrides, [sheet.subject.id]: amountKrw })
+                    }
+                    onClose={sheet.close}
+                />
+            )}
+            {sheet.name === 'plan' && (
+                <TuitionPlanSheet student={sheet.subject.student} onClose={sheet.close} />
+            )}
+        </>
+    );
+};
+
+const BillingScreen = ({ route }) => {
+    const { t } = useText();
+    const { academyId } = useMembership();
+    const { month } = route.params;
+    const subscription = useClasses({
+        plans: queryTuitionPlans(academyId),
+        monthInvoices: queryMonthInvoices(academyId, month),
+    });
+    return (
+        <Screen title={t('billing.title')}>
+            <LiveContent subscription={subscription}>
+                {(data) => <BillingPreview {...data} billingMonth={month} />}
+            </LiveContent>
+        </Screen>
+    );
+};
+
+export default BillingScreen;
