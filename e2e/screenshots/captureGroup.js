@@ -1,0 +1,95 @@
+import path from 'node:path';
+
+import { PREVIEW_URL } from '@madang/dev/environment';
+import { ROOT_DIRECTORY } from '@madang/dev/runner/paths';
+import { LANGUAGES } from '@madang/domain/languages';
+import chunk from 'lodash/chunk.js';
+
+import { openPhone } from '../support/phone.js';
+import { createSampleAcademy } from '../support/sampleAcademy.js';
+import { createTranslate, runSteps, signInAs } from './steps.js';
+
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
+const VIEWPORTS = [
+    { width: 390, height: 844 },
+    { width: 360, height: 640 },
+];
+const COLUMN_COUNT = 5;
+const SHOTS_PER_SHEET = 10;
+const SETTLE_DELAY_MS = 400;
+
+export const VARIANTS = LANGUAGES.flatMap((language) =>
+    VIEWPORTS.flatMap((viewport) =>
+        ['light', 'dark'].map((colorScheme) => ({
+            name: `${language}-${colorScheme}-${viewport.width}`,
+            language,
+            viewport,
+            colorScheme,
+        })),
+    ),
+);
+
+const writeContactSheets = async (browser, fileName, shots) => {
+    const page = await browser.newPage();
+    for (const [index, sheetShots] of chunk(shots, SHOTS_PER_SHEET).entries()) {
+        const cells = sheetShots.map(
+            ({ sceneName, png }) =>
+                `<div>${sceneName}<br><img src="data:image/png;base64,${png.toString('base64')}"></div>`,
+        );
+        await page.setContent(`
+            <style>
+                main { display: inline-grid; grid-template-columns: repeat(${COLUMN_COUNT}, auto); gap: 10px;
+                    padding: 10px; background: #c9c9d6; font: 15px sans-serif; }
+                img { border-radius: 16px; }
+            </style>
+            <main>${cells.join('')}</main>`);
+        await page
+            .locator('main')
+            .screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}-${index + 1}.png`) });
+    }
+    await page.close();
+};
+
+/** Plays each scene from a restarted app, on a new sample academy, and captures it in each variant. */
+export const captureGroup = async (
+    browser,
+    { groupName, role, prepareData, scenes, language, variants },
+) => {
+    const academy = await createSampleAcademy(prepareData);
+    const page = await openPhone(browser, { locale: language, reducedMotion: 'reduce' });
+    const stage = { page, academy, t: createTranslate(language) };
+    const shots = [];
+    page.on('pageerror', (error) => console.error(`${groupName}: ${error.stack}`));
+    await runSteps(stage, role ? [signInAs(role)] : []);
+
+    for (const [sceneName, steps] of scenes) {
+        await page.unrouteAll();
+        await page.context().setOffline(false);
+        await page.setViewportSize(VIEWPORTS[0]);
+        await page.goto(PREVIEW_URL);
+        await runSteps(stage, steps).catch((error) => {
+            console.error(`${groupName}/${sceneName} (${language}) failed: ${error.message}`);
+            process.exitCode = 1;
+        });
+        await page.mouse.move(0, 0);
+        for (const { name, viewport, colorScheme } of variants) {
+            await page.emulateMedia({ colorScheme });
+            await page.setViewportSize(viewport);
+            await page.waitForTimeout(SETTLE_DELAY_MS);
+            const png = await page.screenshot({
+                path: path.join(OUTPUT_DIRECTORY, name, `${sceneName}.png`),
+            });
+            shots.push({ variantName: name, sceneName, png });
+        }
+    }
+
+    await page.context().close();
+    for (const { name } of variants) {
+        await writeContactSheets(
+            browser,
+            `${groupName}-${name}`,
+            shots.filter(({ variantName }) => variantName === name),
+        );
+    }
+};
