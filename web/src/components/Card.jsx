@@ -1,6 +1,6 @@
 import { Paper, Stack, Text, Title } from '@mantine/core';
 
-const Card = ({ title, description, children, ...props }) => (
+const Card = ({ leading, title, titleOrder = 2, description, children, ...props }) => (
     <Paper
         radius="lg"
         p={{ base: 'md', sm: 'lg' }}
@@ -8,9 +8,10 @@ const Card = ({ title, description, children, ...props }) => (
         {...props}
     >
         <Stack h="100%">
+            {leading}
             {title && (
                 <div>
-                    <Title order={2}>{title}</Title>
+                    <Title order={titleOrder}>{title}</Title>
                     {description && (
                         <Text size="sm" c="dimmed" mt={4}>
                             {description}

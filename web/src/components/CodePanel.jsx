@@ -2,10 +2,10 @@ import { Paper, Text } from '@mantine/core';
 import { useId } from 'react';
 
 /** Shows a `code` that someone has to read out or type. */
-const CodePanel = ({ label, code }) => {
+const CodePanel = ({ label, code, color = 'primary' }) => {
     const id = useId();
     return (
-        <Paper bg="var(--primary-container)" c="primary" p="md" ta="center">
+        <Paper bg={`var(--${color}-container)`} c={color} p="md" ta="center">
             <Text component="label" htmlFor={id} size="sm" fw={700}>
                 {label}
             </Text>

@@ -1,14 +1,11 @@
-import { Button, Group, Skeleton, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useNetwork } from '@mantine/hooks';
 import { mdiCloudAlertOutline } from '@mdi/js';
-import times from 'lodash/times.js';
 import { useTranslation } from 'react-i18next';
 
 import { describeFailure } from '../i18n/describeFailure.js';
-import Card from './Card.jsx';
+import ListSkeleton from './ListSkeleton.jsx';
 import StatusMessage from './StatusMessage.jsx';
-
-const SKELETON_ROW_COUNT = 4;
 
 /** Renders `children(data)` of a `useSubscription` result, or its loading or failed state. */
 const Loadable = ({ result: { data, failure, retry }, children }) => {
@@ -30,19 +27,7 @@ const Loadable = ({ result: { data, failure, retry }, children }) => {
             </StatusMessage>
         );
     }
-    return (
-        <Card role="progressbar" aria-label={t('common.loading')}>
-            {times(SKELETON_ROW_COUNT, (index) => (
-                <Group key={index} py={4}>
-                    <Skeleton circle height={44} />
-                    <Stack flex={1} gap="xs">
-                        <Skeleton height={14} width="40%" />
-                        <Skeleton height={10} width="65%" />
-                    </Stack>
-                </Group>
-            ))}
-        </Card>
-    );
+    return <ListSkeleton />;
 };
 
 export default Loadable;

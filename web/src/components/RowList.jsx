@@ -4,7 +4,7 @@ import classes from './RowList.module.css';
 
 /** `children` are the row's actions. They move to a second line when the first is too narrow. */
 export const Row = ({ leading, title, badge, description, children }) => (
-    <Group component="li" className={classes.row} gap="xs">
+    <Group component="li" gap="xs">
         <Group flex="1 1 14rem" gap="sm" wrap="nowrap">
             {leading}
             <div>

@@ -4,7 +4,7 @@
     list-style: none;
 }
 
-.row + .row {
+.list > li:not(:first-of-type) {
     margin-top: 0.875rem;
     padding-top: 0.875rem;
     border-top: 1px solid var(--outline-variant);

@@ -3,10 +3,12 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiDomain } from '@mdi/js';
 import compact from 'lodash/compact.js';
 import sortBy from 'lodash/sortBy.js';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet } from 'react-router';
+import { Outlet, useLocation } from 'react-router';
 
 import LinkButton from '../components/LinkButton.jsx';
+import ListSkeleton from '../components/ListSkeleton.jsx';
 import Loadable from '../components/Loadable.jsx';
 import StatusMessage from '../components/StatusMessage.jsx';
 import { useOperatedAcademies, useSelectedAcademyId } from '../hooks/useOperatedAcademies.js';
@@ -19,6 +21,7 @@ import PublicLayout from './PublicLayout.jsx';
 /** The frame of the operator's pages. It provides the academy that `useAcademy` returns. */
 const ConsoleLayout = () => {
     const { t } = useTranslation();
+    const { pathname } = useLocation();
     const result = useOperatedAcademies();
     const [selectedId, setSelectedId] = useSelectedAcademyId();
     const [isDrawerOpen, drawer] = useDisclosure();
@@ -82,7 +85,9 @@ const ConsoleLayout = () => {
                 </Box>
                 <Stack flex={1} miw={0} gap={0}>
                     <main className={classes.main}>
-                        <Outlet key={academy.id} context={academy} />
+                        <Suspense key={`${academy.id}${pathname}`} fallback={<ListSkeleton />}>
+                            <Outlet context={academy} />
+                        </Suspense>
                     </main>
                     <Footer />
                 </Stack>

@@ -10,7 +10,10 @@
 }
 
 .chip {
-    height: 2.75rem;
+    justify-content: center;
+    width: 100%;
+    height: 3rem;
+    padding: 0;
     font-weight: 700;
 
     &:not([data-checked]) {
