@@ -8,7 +8,7 @@ import { assertFreeSeats } from '../classes/seats.js';
 import { writeAuditLog } from '../core/auditLog.js';
 import { defineCallable } from '../core/defineCallable.js';
 import { requireAcademyDocuments } from '../core/documents.js';
-import { runAcademyTransaction } from '../core/transactions.js';
+import { runQueuedTransaction } from '../core/transactions.js';
 import { buildInvite } from '../invites/invites.js';
 import { assertStopsExist } from '../shuttle/stops.js';
 import { requireDecidableApplication, saveApplicationChanges } from './applications.js';
@@ -61,7 +61,7 @@ export const approveApplication = defineCallable({
     access: OPERATOR_ROLES,
     schema: approveApplicationSchema,
     handle: async (input, context) => {
-        const result = await runAcademyTransaction(context, input.academyId, (scope) =>
+        const result = await runQueuedTransaction(context, input.academyId, (scope) =>
             enrollApplicant(scope, input),
         );
         await notifyDecision(context, input);

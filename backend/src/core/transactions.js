@@ -10,6 +10,13 @@ import { HttpsError } from 'firebase-functions/https';
 export const runAcademyTransaction = (context, academyId, execute) =>
     context.db.runTransaction((transaction) => execute({ ...context, transaction, academyId }));
 
+/**
+ * Runs an academy transaction after the earlier ones that this instance queued for the academy.
+ * A burst of transactions on the same documents can otherwise abort each other on every attempt.
+ */
+export const runQueuedTransaction = (context, academyId, execute) =>
+    context.enqueueTask(academyId, () => runAcademyTransaction(context, academyId, execute));
+
 const hashRequest = (caller, input) =>
     createHash('sha256')
         .update(JSON.stringify([caller.authUserId, input]))

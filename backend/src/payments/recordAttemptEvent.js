@@ -2,12 +2,12 @@ import { getCurrentInstant } from '@madang/domain/dates';
 
 import { writeAuditLog } from '../core/auditLog.js';
 import { requireAcademyDocument } from '../core/documents.js';
-import { runAcademyTransaction } from '../core/transactions.js';
+import { runQueuedTransaction } from '../core/transactions.js';
 import { saveInvoiceChanges } from '../tuition/saveInvoiceChanges.js';
 
 /** Stores the result of `applyEvent`, a transition of the payment state machine, atomically. */
 export const recordAttemptEvent = (context, { id: attemptId, academyId, invoiceId }, applyEvent) =>
-    runAcademyTransaction(context, academyId, async (scope) => {
+    runQueuedTransaction(context, academyId, async (scope) => {
         const { db, clock, transaction } = scope;
         const attempt = await requireAcademyDocument(scope, 'paymentAttempts', attemptId);
         const invoice = await requireAcademyDocument(scope, 'invoices', invoiceId);

@@ -9,7 +9,7 @@ import times from 'lodash/times.js';
 
 import { createTestAcademy } from '../support/academy.js';
 import { assertFields, assertRefusal, getOutcome } from '../support/assertions.js';
-import { readDocument } from '../support/backend.js';
+import { createTestBackend, readDocument } from '../support/backend.js';
 
 let academy;
 let piano;
@@ -168,9 +168,15 @@ test('leaves the application unchanged when the class is full', async () => {
 test('enrolls one child on twenty concurrent approvals for one seat', async () => {
     const classIds = [(await academy.addClassSession({ capacity: 1 })).id];
     const applications = await Promise.all(times(20, () => submitApplication()));
+    // Each instance queues its own approvals, so only two instances race in Firestore.
+    const instances = [createTestBackend(), createTestBackend()];
 
     const outcomes = await Promise.all(
-        applications.map(({ id }) => getOutcome(approveApplication(id, { classIds }))),
+        applications.map(({ id: applicationId }, index) => {
+            const { callFunction } = instances[index % instances.length];
+            const input = { academyId: academy.id, applicationId, classIds, hasContacted: true };
+            return getOutcome(callFunction(academy.operator, 'approveApplication', input));
+        }),
     );
 
     assert.deepEqual(countBy(outcomes), { succeeded: 1, classFull: 19 });

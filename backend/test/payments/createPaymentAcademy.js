@@ -7,6 +7,7 @@ import { Webhook } from 'standardwebhooks';
 
 import { createHostedCheckout } from '../../src/payments/createHostedCheckout.js';
 import { createTestAcademy } from '../support/academy.js';
+import { createTestBackend } from '../support/backend.js';
 
 export const generateSecret = () => `whsec_${randomBytes(24).toString('base64')}`;
 
@@ -30,7 +31,7 @@ const parseJsonBody = express.json({
 
 /**
  * Returns a test academy whose payments run over HTTP: one loopback server holds the provider's
- * checkout endpoint, which records its `orders`, and the function `paymentCallbacks`.
+ * checkout endpoint, which records its `orders`, and two instances of `paymentCallbacks`.
  */
 export const createPaymentAcademy = async () => {
     const app = express().use(parseJsonBody);
@@ -44,9 +45,14 @@ export const createPaymentAcademy = async () => {
             functionsUrl: serverUrl,
         }),
     });
+    const instances = [academy, createTestBackend({ paymentProvider: academy.paymentProvider })];
     const orders = [];
+    let requestCount = 0;
 
-    app.use('/paymentCallbacks', academy.functions.paymentCallbacks);
+    app.use('/paymentCallbacks', (request, response) => {
+        requestCount += 1;
+        instances[requestCount % instances.length].functions.paymentCallbacks(request, response);
+    });
     app.post('/checkouts', ({ rawBody, headers }, response) => {
         const order = new Webhook(SECRET).verify(rawBody, headers);
         orders.push(order);

@@ -15,6 +15,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../src/createFunctions.js';
 import { createFakePushSender } from './createFakePushSender.js';
+import { retryClosedTransactions } from './retryClosedTransactions.js';
 
 export const projectId = `demo-${randomUUID().slice(0, 8)}`;
 
@@ -22,6 +23,8 @@ const app = createAdminApp(projectId);
 
 export const db = getFirestore(app);
 export const auth = getAuth(app);
+
+retryClosedTransactions(db);
 
 after(async () => {
     await deleteApp(app);
