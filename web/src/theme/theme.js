@@ -60,6 +60,7 @@ export const THEME = createTheme({
     fontFamily: 'Pretendard, system-ui, sans-serif',
     fontSizes: { xs: '0.8125rem' },
     headings: {
+        textWrap: 'balance',
         sizes: {
             h1: { fontSize: '1.625rem', lineHeight: '1.3' },
             h2: { fontSize: '1.125rem', lineHeight: '1.4' },

@@ -78,7 +78,7 @@ const ApplicationForm = ({ joinCode, programs }) => {
                     <Field
                         name="birthDate"
                         label={t('apply.birthDate')}
-                        description={t('apply.birthDateHint')}
+                        placeholder={t('apply.birthDateHint')}
                         inputMode="numeric"
                     />
                     <Field

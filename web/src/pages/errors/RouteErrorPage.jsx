@@ -1,4 +1,5 @@
 import { Button, Center } from '@mantine/core';
+import { useNetwork } from '@mantine/hooks';
 import { mdiCloudAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import StatusMessage from '../../components/StatusMessage.jsx';
 
 const RouteErrorPage = () => {
     const { t } = useTranslation();
+    const { online } = useNetwork();
     const reloadPage = () => window.location.reload();
 
     return (
@@ -15,7 +17,7 @@ const RouteErrorPage = () => {
                 color="error"
                 titleOrder={1}
                 title={t('common.loadFailed')}
-                body={t('errors.unexpected')}
+                body={t(online ? 'errors.unexpected' : 'errors.offline')}
             >
                 <Button onClick={reloadPage}>{t('common.retry')}</Button>
             </StatusMessage>

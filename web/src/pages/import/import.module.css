@@ -16,6 +16,7 @@
 
 .tab {
     flex: 1;
+    align-items: start;
     min-width: 0;
     padding: 0.75rem clamp(0.5rem, 2vw, 1rem);
     border: 2px solid var(--outline-variant);

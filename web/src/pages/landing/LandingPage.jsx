@@ -54,7 +54,7 @@ const LandingPage = () => {
             >
                 <Stack justify="center" gap="lg">
                     <Text fw={700}>{t('landing.audience')}</Text>
-                    <Title fz={{ base: 32, sm: 48 }} lh={1.2} textWrap="balance">
+                    <Title fz={{ base: 32, sm: 48 }} lh={1.2}>
                         {t('landing.title')}
                     </Title>
                     <Text size="lg">{t('landing.body')}</Text>
