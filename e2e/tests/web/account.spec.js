@@ -1,3 +1,4 @@
+import { generateId } from '@madang/domain/ids';
 import { expect } from '@playwright/test';
 
 import {
@@ -54,6 +55,25 @@ test('keeps the selected language after a reload', async ({ page }) => {
     await page.reload();
 
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('개인정보 처리방침');
+});
+
+test('switches between the academies of one operator', async ({
+    page,
+    academy,
+    openAsOperator,
+}) => {
+    const { joinCode } = await academy.operator.callFunction('registerAcademy', {
+        id: generateId(),
+        name: 'Saebit Academy',
+        programs: ['Judo'],
+        operatorName: 'Minji Kang',
+        operatorPhone: '01000000101',
+    });
+    await openAsOperator('/dashboard');
+
+    await page.getByLabel('Switch academy').selectOption('Saebit Academy');
+
+    await expect(page.getByLabel('Academy code')).toHaveText(joinCode);
 });
 
 test('saves the academy profile', async ({ page, openAsOperator }) => {

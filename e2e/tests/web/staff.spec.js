@@ -55,9 +55,9 @@ test('closes the open console of a demoted operator', async ({
     openAsOperator,
 }) => {
     const otherPage = await browser.newPage();
-    await openRoute(otherPage, '/dashboard');
+    await openRoute(otherPage, '/academy');
     await submitSignIn(otherPage, await academy.addStaffMember('operator', 'Sora Yoon'));
-    await otherPage.getByLabel('Academy code').waitFor();
+    await otherPage.getByLabel('Academy name').waitFor();
     await openAsOperator('/staff');
 
     await clickButton(findRow(page, 'Sora Yoon'), 'Change role');
