@@ -211,6 +211,10 @@ service cloud.firestore {
       allow delete: if isUser(resource.data.authorId) && isStaff(resource.data.academyId);
     }
 
+    match /announcementReceipts/{announcementId} {
+      allow read: if isStaff(resource.data.academyId);
+    }
+
     match /shuttleRoutes/{routeId} {
       allow read: if isStaff(resource.data.academyId);
     }

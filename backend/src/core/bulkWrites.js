@@ -1,36 +1,55 @@
-/** Writes that are independent of each other: any number fits, and a rerun completes them. */
+/** Writes of any number of documents. They are not atomic, and a rerun completes them. */
 import { GrpcStatus } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk.js';
+import uniqBy from 'lodash/uniqBy.js';
 
-/** Calls `write(writer, item)` for each of `items`, and rejects if one of the writes fails. */
-const writeInBulk = async (db, items, write) => {
-    const writer = db.bulkWriter({ throttling: false });
-    const writes = Promise.all(items.map((item) => write(writer, item)));
-    const [results] = await Promise.all([writes, writer.close()]);
-    return results;
+const BATCH_SIZE = 200;
+
+const commitBatch = (db, items, addWrite) => {
+    const batch = db.batch();
+    items.forEach((item) => addWrite(batch, item));
+    return batch.commit();
+};
+
+/** One existing id fails the whole batch, which is then repeated without the existing ones. */
+const createBatch = async (db, collection, documents) => {
+    const getReference = ({ id }) => db.collection(collection).doc(id);
+    try {
+        await commitBatch(db, documents, (batch, document) =>
+            batch.create(getReference(document), document),
+        );
+        return documents;
+    } catch (error) {
+        if (error.code !== GrpcStatus.ALREADY_EXISTS) {
+            throw error;
+        }
+        const snapshots = await db.getAll(...documents.map(getReference));
+        return createBatch(
+            db,
+            collection,
+            documents.filter((_, index) => !snapshots[index].exists),
+        );
+    }
 };
 
 /** Creates each of `documents` under its `id` unless that id exists. Returns those it created. */
 export const createMissingDocuments = async (db, collection, documents) => {
-    const results = await writeInBulk(db, documents, async (writer, document) => {
-        try {
-            await writer.create(db.collection(collection).doc(document.id), document);
-            return [document];
-        } catch (error) {
-            if (error.code === GrpcStatus.ALREADY_EXISTS) {
-                return [];
-            }
-            throw error;
-        }
-    });
-    return results.flat();
+    const createdDocuments = [];
+    for (const batchDocuments of chunk(uniqBy(documents, 'id'), BATCH_SIZE)) {
+        createdDocuments.push(...(await createBatch(db, collection, batchDocuments)));
+    }
+    return createdDocuments;
 };
 
-export const updateMatchingDocuments = async (query, changes) => {
+const writeMatchingDocuments = async (query, addWrite) => {
     const { docs } = await query.select().get();
-    await writeInBulk(query.firestore, docs, (writer, { ref }) => writer.update(ref, changes));
+    for (const snapshots of chunk(docs, BATCH_SIZE)) {
+        await commitBatch(query.firestore, snapshots, addWrite);
+    }
 };
 
-export const deleteMatchingDocuments = async (query) => {
-    const { docs } = await query.select().get();
-    await writeInBulk(query.firestore, docs, (writer, { ref }) => writer.delete(ref));
-};
+export const updateMatchingDocuments = (query, changes) =>
+    writeMatchingDocuments(query, (batch, { ref }) => batch.update(ref, changes));
+
+export const deleteMatchingDocuments = (query) =>
+    writeMatchingDocuments(query, (batch, { ref }) => batch.delete(ref));

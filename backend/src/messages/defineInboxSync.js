@@ -8,9 +8,10 @@ import { deleteSubjectNotifications, getDocumentSubjectId } from '../notificatio
 /**
  * Defines a trigger that keeps the inbox copies of a client-written `collection` in step with it.
  * `buildMessages(document, scope)` returns the messages for `sendNotifications`, without `key`.
+ * `beforeSend(document, messages, scope)` is optional, and must be idempotent.
  * The document is read after sending, because its deletion can be delivered before its creation.
  */
-export const defineInboxSync = ({ collection, buildMessages }) =>
+export const defineInboxSync = ({ collection, buildMessages, beforeSend }) =>
     defineTrigger({
         onEvent: onDocumentWritten,
         collection,
@@ -26,6 +27,7 @@ export const defineInboxSync = ({ collection, buildMessages }) =>
                     key: subjectId,
                     subjectIds: [...message.subjectIds, subjectId],
                 }));
+                await beforeSend?.(after, messages, scope);
                 await sendNotifications(context, academyId, messages);
             }
             if (!(await isStored())) {

@@ -1,4 +1,4 @@
-export { countAnnouncementReaders } from './countAnnouncementReaders.js';
+export { recordAnnouncementRead } from './recordAnnouncementRead.js';
 export { syncAbsenceReport } from './syncAbsenceReport.js';
 export { syncAnnouncement } from './syncAnnouncement.js';
 export { syncProgressNote } from './syncProgressNote.js';

@@ -1,8 +1,9 @@
-import { getToday } from '@madang/domain/dates';
+import { getCurrentInstant, getToday } from '@madang/domain/dates';
 import { listStudentPrograms } from '@madang/domain/students/enrollments';
 import { groupGuardiansByFamily } from '@madang/domain/students/guardians';
 
 import { readEnrolledStudents } from '../classes/seats.js';
+import { createMissingDocuments } from '../core/bulkWrites.js';
 import { readAcademyCollection } from '../core/documents.js';
 import { readActiveStudents } from '../students/queries.js';
 import { defineInboxSync } from './defineInboxSync.js';
@@ -26,8 +27,21 @@ const readAddressedStudents = async (scope, { audience, audienceId }) => {
     );
 };
 
+/** The receipt lets staff see how many families have read, at the cost of one document. */
+const createReceipt = ({ id, academyId }, familyMessages, { db, clock }) =>
+    createMissingDocuments(db, 'announcementReceipts', [
+        {
+            id,
+            academyId,
+            familyCount: familyMessages.length,
+            readFamilyIds: [],
+            createdAt: getCurrentInstant(clock),
+        },
+    ]);
+
 export const syncAnnouncement = defineInboxSync({
     collection: 'announcements',
+    beforeSend: createReceipt,
     buildMessages: async (announcement, scope) => {
         const { id, title, body } = announcement;
         const students = await readAddressedStudents(scope, announcement);

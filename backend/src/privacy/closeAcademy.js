@@ -8,6 +8,7 @@ const CONCURRENCY = 10;
 
 /** Everything but the students, the members and the anonymized financial records. */
 const DELETED_COLLECTIONS = [
+    'announcementReceipts',
     'announcements',
     'applications',
     'applicationStatuses',

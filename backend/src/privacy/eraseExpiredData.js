@@ -12,8 +12,11 @@ import { eraseApplication } from './eraseApplication.js';
 /** A document expires `retentionDays` after the instant in its `field`. */
 const RETENTION_POLICIES = [
     { collection: 'invites', field: 'expiresAt', retentionDays: 0 },
-    { collection: 'notifications', field: 'createdAt', retentionDays: NOTIFICATION_RETENTION_DAYS },
-    { collection: 'announcements', field: 'createdAt', retentionDays: NOTIFICATION_RETENTION_DAYS },
+    ...['notifications', 'announcements', 'announcementReceipts'].map((collection) => ({
+        collection,
+        field: 'createdAt',
+        retentionDays: NOTIFICATION_RETENTION_DAYS,
+    })),
     { collection: 'idempotencyKeys', field: 'createdAt', retentionDays: 7 },
     { collection: 'rateLimits', field: 'createdAt', retentionDays: 1 },
 ];

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inspect } from 'node:util';
 
+import { buildAnnouncement, buildInvite } from '@madang/domain/test/builders';
+
 import { createTestAcademy } from '../support/academy.js';
 import { failBulkWrite } from '../support/backend.js';
 import { createFakePushSender } from '../support/createFakePushSender.js';
@@ -20,11 +22,17 @@ const FAILURES = {
         failBulkWrite(testContext, 0, error);
         return academy.callAsOperator('remindUnpaid');
     },
-    'a trigger': ({ deliverChange, id: academyId }, testContext) => {
+    'a trigger': async ({ deliverChange, addDocument }, testContext) => {
         failBulkWrite(testContext, 0, error);
-        return deliverChange('syncAnnouncement', { before: { id: 'deleted', academyId } });
+        return deliverChange('syncAnnouncement', {
+            after: await addDocument('announcements', buildAnnouncement()),
+        });
     },
-    'a job': (academy, testContext) => {
+    'a job': async (academy, testContext) => {
+        await academy.addDocument(
+            'invites',
+            buildInvite({ expiresAt: '2020-01-01T00:00:00.000Z' }),
+        );
         failBulkWrite(testContext, 0, error);
         return academy.functions.eraseExpiredData.run();
     },

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { getCurrentInstant } from '@madang/domain/dates';
 import {
     buildAbsenceReport,
     buildAnnouncement,
@@ -9,7 +8,6 @@ import {
     buildProgressNote,
 } from '@madang/domain/test/builders';
 
-import { updateMatchingDocuments } from '../../src/core/bulkWrites.js';
 import { createTestAcademy } from '../support/academy.js';
 import { db } from '../support/backend.js';
 
@@ -106,17 +104,21 @@ for (const [audience, expectedCounts] of [
     });
 }
 
-test('counts a family as a reader once one of its guardians has read', async () => {
-    const { authUserId } = await academy.addMember();
-    await academy.addStudent({ guardianIds: [academy.parent.authUserId, authUserId] });
+test('counts a family as one reader when both of its guardians have read', async () => {
+    const guardians = [academy.parent, await academy.addMember()];
+    await academy.addStudent({ guardianIds: guardians.map(({ authUserId }) => authUserId) });
     await addParentInNewClass('Art');
     const { id } = await createDocument('announcements', buildAnnouncement());
-    const inbox = db.collection('notifications').where('recipientId', '==', authUserId);
-    await updateMatchingDocuments(inbox, { readAt: getCurrentInstant(academy.clock) });
 
-    const counts = await academy.callAsOperator('countAnnouncementReaders', { announcementId: id });
+    for (const guardian of guardians) {
+        await academy.callAs(guardian, 'recordAnnouncementRead', { announcementId: id });
+    }
 
-    assert.deepEqual(counts, { familyCount: 2, readCount: 1 });
+    const [{ familyCount, readFamilyIds }] = await academy.listDocuments('announcementReceipts');
+    assert.deepEqual(
+        { familyCount, readCount: readFamilyIds.length },
+        { familyCount: 2, readCount: 1 },
+    );
 });
 
 test('notifies the guardians once of a redelivered progress note', async () => {

@@ -8,7 +8,7 @@ import {
 } from '@madang/domain/test/builders';
 import pick from 'lodash/pick.js';
 
-import { EVERYONE, OPERATOR, SIGNED_IN, STAFF } from '../support/actors.js';
+import { EVERYONE, MEMBERS, OPERATOR, SIGNED_IN, STAFF } from '../support/actors.js';
 
 const PERSON = { name: 'Junho Kim', phone: '01000000160' };
 const CHILD = { name: 'Haeun Lee', birthDate: '2018-01-02' };
@@ -54,7 +54,6 @@ export const CALLABLES = {
     cancelInvoice: [OPERATOR, createInputBuilder(['invoiceId'])],
     cancelMakeUp: [STAFF, ({ bookingId }) => ({ attendanceId: bookingId })],
     changeStaffRole: [OPERATOR, (ids) => ({ authUserId: ids.instructorId, role: 'operator' })],
-    countAnnouncementReaders: [STAFF, createInputBuilder(['announcementId'])],
     createCancellation: [
         STAFF,
         ({ classId }) => ({ cancellation: buildCancellation({ classId }) }),
@@ -89,6 +88,7 @@ export const CALLABLES = {
     listAcademiesToClose: [SIGNED_IN],
     markApplicationContacted: [OPERATOR, createInputBuilder(['applicationId'])],
     reassignShuttleRun: [STAFF, createInputBuilder(['runId'])],
+    recordAnnouncementRead: [MEMBERS, createInputBuilder(['announcementId'])],
     recordManualPayment: [OPERATOR, createInputBuilder(['invoiceId'], { method: 'cash' })],
     recordRefund: [
         OPERATOR,

@@ -12,9 +12,9 @@ import { createTestAcademy } from '../support/academy.js';
 import { createActors } from '../support/actors.js';
 
 /** Returns an academy, its `actors`, and the `ids` of records on which each callable can succeed. */
-export const createFixture = async () => {
+export const createFixture = async (academyFields) => {
     const paymentProvider = { createCheckout: async () => ({ url: 'https://checkout.example' }) };
-    const academy = await createTestAcademy({ paymentProvider });
+    const academy = await createTestAcademy({ paymentProvider }, academyFields);
     const { addDocument, addInvoice } = academy;
     const actors = await createActors(academy);
     const classSession = await academy.addClassSession();

@@ -63,6 +63,7 @@ const PERMISSIONS = {
         delete: ['parent'],
     },
     academies: { document: { id: academy.id }, get: MEMBERS },
+    announcementReceipts: allowReads(STAFF),
     announcements: {
         ...allowReads(STAFF),
         document: buildAnnouncement({

@@ -17,9 +17,9 @@ import { createTestBackend, db } from './backend.js';
 export const createUser = () => ({ authUserId: generateId() });
 
 /** Stores a new academy with one member of each role, and returns helpers bound to it. */
-export const createTestAcademy = async (serviceOverrides) => {
+export const createTestAcademy = async (serviceOverrides, academyFields) => {
     const backend = createTestBackend(serviceOverrides);
-    const academy = buildAcademy();
+    const academy = buildAcademy(academyFields);
     const academyId = academy.id;
 
     const addDocument = async (collection, fields) => {

@@ -70,5 +70,5 @@ export const failBulkWrite = (testContext, callIndex, error = new Error('Interru
     const throwError = () => {
         throw error;
     };
-    testContext.mock.method(db, 'bulkWriter').mock.mockImplementationOnce(throwError, callIndex);
+    testContext.mock.method(db, 'batch').mock.mockImplementationOnce(throwError, callIndex);
 };
