@@ -30,8 +30,7 @@ const countMinutesSinceStart = ({ date, start }, nowMs) =>
 
 const listOverdueRows = ({ rosterRows, nowMs }) =>
     rosterRows.filter(
-        (row) =>
-            row.state === 'expected' && countMinutesSinceStart(row, nowMs) >= ARRIVAL_GRACE_MINUTES,
+        (row) => !hasEntered(row) && countMinutesSinceStart(row, nowMs) >= ARRIVAL_GRACE_MINUTES,
     );
 
 /** Returns the drop-off that brought the child of `row` to the academy before its class ended. */
@@ -59,6 +58,7 @@ const buildRowItem = (type, row, nowMs, values) => ({
     },
 });
 
+/** A child who is marked absent or excused, yet was dropped off, is missing too. */
 export const findMissingAfterDropOff = (facts) =>
     listOverdueRows(facts).flatMap((row) => {
         const dropOff = findDropOff(facts.rideEvents, row);
@@ -79,7 +79,7 @@ export const findMissingArrivals = (facts) => {
         .filter(
             (row) => startedClassIds.has(row.classId) && toKoreaTime(toInstant(nowMs)) < row.end,
         )
-        .filter((row) => !findDropOff(rideEvents, row))
+        .filter((row) => row.state === 'expected' && !findDropOff(rideEvents, row))
         .map((row) => buildRowItem('notArrived', row, nowMs));
 };
 
