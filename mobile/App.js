@@ -14,10 +14,15 @@ const App = ({ services }) => {
     const [runtime, setRuntime] = useState(null);
 
     useEffect(() => {
-        createRuntime(services).then(setRuntime);
+        const startup = createRuntime(services).then((newRuntime) => {
+            const stopRuntime = startRuntime(newRuntime);
+            setRuntime(newRuntime);
+            return stopRuntime;
+        });
+        return () => {
+            startup.then((stopRuntime) => stopRuntime());
+        };
     }, [services]);
-
-    useEffect(() => (runtime ? startRuntime(runtime) : undefined), [runtime]);
 
     if (!runtime) {
         return null;

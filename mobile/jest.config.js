@@ -24,7 +24,15 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-    projects: ['ios', 'android'].map(createProject),
+    projects: [
+        createProject('ios'),
+        createProject('android'),
+        {
+            ...createProject('android'),
+            displayName: 'simulation',
+            testMatch: ['<rootDir>/test/simulation/*.js'],
+        },
+    ],
     maxWorkers: 2,
     workerIdleMemoryLimit: '1500MB',
     testTimeout: 120_000,

@@ -1,10 +1,34 @@
-import { configure } from '@testing-library/react-native';
-import XMLHttpRequest from 'xhr2';
+import { Agent } from 'node:http';
 
-// Firestore's React Native build needs the XMLHttpRequest that the phone's runtime provides.
-global.XMLHttpRequest = XMLHttpRequest;
+import { configure } from '@testing-library/react-native';
+import NodeHttpRequest from 'xhr2';
+
+// The emulator closes a connection after some responses, which would fail a request that reuses it.
+NodeHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+
+// Firestore's React Native build needs the XMLHttpRequest that the phone's runtime provides. It
+// passes an empty body to a GET request, which xhr2 would warn about.
+global.XMLHttpRequest = class extends NodeHttpRequest {
+    send(body) {
+        super.send(body || undefined);
+    }
+};
+
+// Firestore closes its channel with a beacon. Without one, the emulator keeps running the listeners.
+const sendBeacon = (url) => {
+    const request = new NodeHttpRequest();
+    request.open('POST', url);
+    request.send();
+    return true;
+};
+global.navigator = { ...global.navigator, sendBeacon };
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Server data arrives at any time, as on a phone, so updates cannot be confined to act().
+beforeEach(() => {
+    global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 jest.mock(
     'react-native-safe-area-context',

@@ -1,23 +1,24 @@
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import ListRow from './ListRow';
 
+/** The whole row is the switch. The drawn one only shows its value. */
 const SwitchRow = ({ value, onChange, isDisabled, ...rowProps }) => (
     <ListRow
         {...rowProps}
-        accessible={false}
-        role="none"
+        role="switch"
+        aria-checked={value}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
-        controls={
-            <Switch
-                aria-label={rowProps.title}
-                value={value}
-                disabled={isDisabled}
-                onValueChange={onChange}
-            />
+        trailing={
+            <View aria-hidden style={styles.indicator}>
+                <Switch value={value} disabled={isDisabled} />
+            </View>
         }
     />
 );
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
 
 export default SwitchRow;

@@ -6,13 +6,18 @@ import { useOpenNotification } from '../../src/hooks/useOpenNotification';
 import { useText } from '../../src/hooks/useText';
 import { CATEGORY_APPEARANCE } from '../../src/theme/statuses';
 
+const getAppearance = ({ type }) =>
+    type === 'progressNote'
+        ? { icon: 'star-outline', tone: 'warning' }
+        : CATEGORY_APPEARANCE[CATEGORIES_BY_TYPE[type]];
+
 const InboxRow = ({ notification, timeText }) => {
     const { t } = useText();
     const openNotification = useOpenNotification();
 
     return (
         <ListRow
-            leading={<IconTile {...CATEGORY_APPEARANCE[CATEGORIES_BY_TYPE[notification.type]]} />}
+            leading={<IconTile {...getAppearance(notification)} />}
             title={notification.title}
             subtitle={notification.body}
             subtitleLineCount={2}

@@ -1,7 +1,9 @@
 import { joinDetails } from '@madang/domain/formatters';
 
 import { AppText, Card, Intro, LiveContent, Screen, ScrollBody } from '../../components';
+import { recordAnnouncementRead } from '../../src/api/announcements';
 import { queryNotification } from '../../src/api/notifications';
+import { useBackgroundCall } from '../../src/hooks/useBackgroundCall';
 import { useMembership } from '../../src/hooks/useMembership';
 import { useSubscription } from '../../src/hooks/useSubscription';
 import { useText } from '../../src/hooks/useText';
@@ -13,6 +15,11 @@ const AnnouncementScreen = ({ route }) => {
     const subscription = useSubscription({
         notification: queryNotification(route.params.notificationId),
     });
+    const announcementId = subscription.data?.notification?.target.id;
+    useBackgroundCall(
+        recordAnnouncementRead,
+        announcementId && { academyId: academy.id, announcementId },
+    );
 
     return (
         <Screen title={t('announcements.single')}>

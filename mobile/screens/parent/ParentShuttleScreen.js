@@ -25,10 +25,10 @@ const ChildRides = ({ child, rideEvents, rosterRows, absenceReports }) => {
     const rides = orderBy(map(groupBy(childEvents, 'runId'), findNewestRide), 'createdAt', 'desc');
 
     const getIdleReason = () => {
-        if (isReportedNotRiding(absenceReports, child.id, today)) {
-            return 'notRiding';
+        if (!getStopId(child, 'toHome')) {
+            return 'noStop';
         }
-        return getStopId(child, 'toHome') ? 'notStarted' : 'noStop';
+        return isReportedNotRiding(absenceReports, child.id, today) ? 'notRiding' : 'notStarted';
     };
 
     return (

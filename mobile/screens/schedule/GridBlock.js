@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
         gap: SPACING.xs,
         paddingTop: SPACING.xs,
         paddingLeft: 3,
+        paddingRight: 2,
         borderRadius: SPACING.sm,
     },
     cancelled: { textDecorationLine: 'line-through' },

@@ -43,10 +43,10 @@ const InvoiceRow = ({ invoice, hasStudentName = true }) => {
                   <IconTile icon="account-off-outline" tone="neutral" />
               ),
               title: studentName ?? t('tuition.deletedStudent'),
-              subtitle: joinDetails(
-                  view === 'parent' ? describeInvoice(invoice, t) : memo,
-                  progressText,
-              ),
+              subtitle:
+                  view === 'parent' || memo
+                      ? `${describeInvoice(invoice, t)}\n${progressText}`
+                      : progressText,
           }
         : { title: describeInvoice(invoice, t), subtitle: progressText };
 

@@ -1,5 +1,6 @@
 import { deleteDoc, doc, setDoc } from 'firebase/firestore';
 
+import { bindCallable } from './firebase';
 import { describeAcademyQuery } from './queries';
 
 export const queryAnnouncements = (academyId, maxCount) =>
@@ -13,3 +14,5 @@ export const createAnnouncement = ({ db }, announcement) =>
     setDoc(doc(db, 'announcements', announcement.id), announcement);
 
 export const deleteAnnouncement = ({ db }, { id }) => deleteDoc(doc(db, 'announcements', id));
+
+export const recordAnnouncementRead = bindCallable('recordAnnouncementRead');

@@ -45,17 +45,14 @@ export const useAlerts = () => {
     const openNotification = useEffectEvent(useOpenNotification());
 
     const displayAlert = useCallback(
-        async ({ id, title, body, academyId, recipientId, target }) => {
-            if (await notifier.hasPermission()) {
-                await notifier.display({
-                    id,
-                    title,
-                    body,
-                    data: { id, academyId, recipientId, target },
-                    channelName: t('inbox.title'),
-                });
-            }
-        },
+        ({ id, title, body, academyId, recipientId, target }) =>
+            notifier.display({
+                id,
+                title,
+                body,
+                data: { id, academyId, recipientId, target },
+                channelName: t('inbox.title'),
+            }),
         [notifier, t],
     );
 

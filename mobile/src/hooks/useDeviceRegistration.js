@@ -10,17 +10,20 @@ export const useDeviceRegistration = (memberships) => {
     const { pushGateway } = useRuntime();
     const { language } = useText();
 
-    const registerDevice = async (firebase, { locale }) => {
-        const pushToken = await pushGateway.register();
-        const outdatedMemberships = memberships.filter(
-            (member) => member.locale !== locale || member.pushToken !== pushToken,
-        );
-        await updateMemberships(firebase, {
-            memberships: outdatedMemberships,
-            changes: { locale, pushToken },
+    const storeField = (firebase, field, value) =>
+        updateMemberships(firebase, {
+            memberships: memberships.filter((member) => member[field] !== value),
+            changes: { [field]: value },
         });
-    };
 
-    // The input omits the stored values, so that two phones of one user do not overwrite each other in a loop.
-    useBackgroundCall(registerDevice, { locale: language, memberIds: map(memberships, 'id') });
+    // The inputs omit the stored values, or two phones of one user would overwrite each other forever.
+    const memberIds = map(memberships, 'id');
+    useBackgroundCall((firebase) => storeField(firebase, 'locale', language), {
+        memberIds,
+        language,
+    });
+    useBackgroundCall(
+        async (firebase) => storeField(firebase, 'pushToken', await pushGateway.register()),
+        { memberIds },
+    );
 };

@@ -1,6 +1,6 @@
 import map from 'lodash/map';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DateSheet, LiveContent, TabScreen, WeekStrip } from '../../../components';
 import { generateAttendanceRows } from '../../../src/api/attendance';
@@ -9,12 +9,13 @@ import { useMembership } from '../../../src/hooks/useMembership';
 import { useRoster } from '../../../src/hooks/useRoster';
 import { useText } from '../../../src/hooks/useText';
 import { useToday } from '../../../src/hooks/useTime';
-import { SPACING } from '../../../src/theme';
+import { SPACING, useStyles } from '../../../src/theme';
 import RosterList from './RosterList';
 
 const DailyEntryScreen = ({ navigation, route }) => {
     const { t, formatMonthDay } = useText();
     const { academyId } = useMembership();
+    const styles = useStyles(createStyles);
     const today = useToday();
     const { date = today, filter = 'total', classId } = route.params ?? {};
     const [isPickingDate, setIsPickingDate] = useState(false);
@@ -58,8 +59,14 @@ const DailyEntryScreen = ({ navigation, route }) => {
     );
 };
 
-const styles = StyleSheet.create({
-    week: { paddingTop: SPACING.md, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
+const createStyles = (colors) => ({
+    week: {
+        paddingVertical: SPACING.sm,
+        paddingHorizontal: SPACING.md,
+        borderBottomWidth: 1,
+        borderColor: colors.outlineVariant,
+        backgroundColor: colors.surface,
+    },
 });
 
 export default DailyEntryScreen;
