@@ -21,11 +21,12 @@ const LABELS = {
 };
 
 const STYLE = `
-    body { margin: 0; padding: 40px 20px; background: #fff; color: #191f28; font: 16px sans-serif; }
+    @font-face { font-family: Pretendard; src: url(/fonts/Pretendard-Regular.otf); }
+    body { margin: 0; padding: 40px 20px; background: #fff; color: #191f28; font: 16px Pretendard; }
     p { margin: 0 0 8px; color: #4e5968; }
     h1 { margin: 0 0 32px; }
     button { width: 100%; height: 52px; margin-bottom: 10px; border: 0; border-radius: 10px;
-        background: #eef1f4; color: inherit; font: bold 16px sans-serif; }
+        background: #eef1f4; color: inherit; font: inherit; }
     button:first-child { background: #1b64da; color: #fff; }`;
 
 /** Returns the page of `order`, with a submit button for each of `actions`. */

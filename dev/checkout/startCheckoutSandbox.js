@@ -1,10 +1,12 @@
 import { once } from 'node:events';
+import path from 'node:path';
 
 import { sendSignedRequest } from '@madang/backend/payments/sendSignedRequest';
 import express from 'express';
 import { Webhook } from 'standardwebhooks';
 
 import { CHECKOUT_URL, HOST, PORTS } from '../environment.js';
+import { ROOT_DIRECTORY } from '../runner/paths.js';
 import { requireFreePorts } from '../runner/prerequisites.js';
 import { renderCheckoutPage, renderRedirectPage } from './renderCheckoutPage.js';
 import { SANDBOX_SECRET } from './secret.js';
@@ -43,6 +45,7 @@ const createSandboxApp = () => {
     const ordersById = new Map();
     const app = express();
 
+    app.use('/fonts', express.static(path.join(ROOT_DIRECTORY, 'mobile/assets/fonts')));
     app.param('attemptId', (_request, response, next, attemptId) => {
         response.locals.order = ordersById.get(attemptId);
         return response.locals.order ? next() : response.sendStatus(404);

@@ -3,7 +3,7 @@ import { createFirebase } from '@madang/mobile/src/api/firebase';
 import { createInboxPushGateway } from '@madang/mobile/src/api/pushGateway';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { connectToEmulators } from '../emulators/client.js';
+import { connectPageToEmulators } from '../emulators/connectPageToEmulators.js';
 import { DEV_CLIENT_CONFIG } from '../environment.js';
 import { displaySystemBanner } from './displaySystemBanner.js';
 import PreviewTimePicker from './PreviewTimePicker.js';
@@ -81,7 +81,7 @@ const calendar = {
 /** Returns the app's services, with browser stand-ins for the native ones. */
 export const createPreviewServices = () => {
     const storage = createStorage();
-    const firebase = connectToEmulators(
+    const firebase = connectPageToEmulators(
         createFirebase({
             options: DEV_CLIENT_CONFIG.firebase,
             persistence: browserLocalPersistence,

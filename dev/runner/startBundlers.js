@@ -29,7 +29,6 @@ export const startMetro = async () => {
             `--config=${path.join(ROOT_DIRECTORY, 'dev/phone/metro.config.cjs')}`,
             `--host=${HOST}`,
             `--port=${PORTS.metro}`,
-            '--no-interactive',
         ],
         readyPattern: /Dev server ready/,
         cwd: path.join(ROOT_DIRECTORY, 'mobile'),

@@ -43,6 +43,7 @@ export const startEmulators = async ({ dataDirectory } = {}) => {
         readyPattern: /All emulators ready/,
         cwd: CACHE_DIRECTORY,
         env: {
+            FUNCTIONS_DISCOVERY_TIMEOUT: '120',
             METADATA_SERVER_DETECTION: 'none',
             XDG_CONFIG_HOME: CACHE_DIRECTORY,
             npm_config_offline: 'true',

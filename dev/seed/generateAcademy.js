@@ -4,6 +4,7 @@ import { buildAcademy, buildMember } from '@madang/domain/test/builders';
 import { generateAttendance } from './generateAttendance.js';
 import { generateClasses, PROGRAMS } from './generateClasses.js';
 import { generateFamilies } from './generateFamilies.js';
+import { generateInbox } from './generateInbox.js';
 import { generateInvoices } from './generateInvoices.js';
 import { generateApplications, generateMessages } from './generateMessages.js';
 import { generateRoutes, generateRuns } from './generateShuttle.js';
@@ -37,6 +38,7 @@ export const generateAcademy = (options) => {
         { startDate: addDays(today, -3), endDate: addDays(today, 60) },
     ];
     const { absence, makeUp, ...messages } = generateMessages(context);
+    const attendanceRows = generateAttendance(context).filter(({ id }) => id !== absence.id);
 
     return {
         academies: [
@@ -61,10 +63,12 @@ export const generateAcademy = (options) => {
         students,
         tuitionPlans,
         shuttleRoutes,
-        attendance: [...generateAttendance(context).filter(({ id }) => id !== absence.id), makeUp],
+        attendance: [...attendanceRows, makeUp],
+        notifications: generateInbox(context, attendanceRows),
         applications: generateApplications(context),
         ...generateRuns(context),
-        ...generateInvoices(context),
+        // Its own random source keeps this month's invoices independent of the history's length.
+        ...generateInvoices({ ...context, random: createRandom(randomSeed) }),
         ...messages,
     };
 };

@@ -17,11 +17,11 @@ const METHODS = ['online', 'online', 'online', 'transfer', 'card', 'cash'];
 const DEBTOR_INDEX = 7;
 
 /** This month is unpaid for the first student and some others. One student also owes last month. */
-const isUnpaid = (random, studentIndex, monthOffset) => {
+const isUnpaid = (latePayers, studentIndex, monthOffset) => {
     if (monthOffset < 0) {
         return monthOffset === -1 && studentIndex === DEBTOR_INDEX;
     }
-    return studentIndex === 0 || (studentIndex > 1 && random.drawFraction() < 0.15);
+    return studentIndex === 0 || (studentIndex > 1 && latePayers[studentIndex]);
 };
 
 export const generateInvoices = ({
@@ -34,6 +34,7 @@ export const generateInvoices = ({
     tuitionPlans,
     classSessions,
 }) => {
+    const latePayers = students.map(() => random.drawFraction() < 0.15);
     const receiptCounts = {};
 
     const payInvoice = (invoice) => {
@@ -60,7 +61,7 @@ export const generateInvoices = ({
             dueDate: getDueDate(billingMonth, tuitionPlans[index].billingDay),
             createdAt: combineDateAndTime(`${billingMonth}-01`, '00:00'),
         });
-        return isUnpaid(random, index, monthOffset) ? invoice : payInvoice(invoice);
+        return isUnpaid(latePayers, index, monthOffset) ? invoice : payInvoice(invoice);
     };
 
     const invoices = range(-historyMonthCount, 1).flatMap((monthOffset) =>

@@ -1,12 +1,12 @@
 import path from 'node:path';
 
+import { createSampleAcademy } from '@madang/dev/seed/createSampleAcademy';
 import { PREVIEW_URL } from '@madang/dev/environment';
 import { ROOT_DIRECTORY } from '@madang/dev/runner/paths';
 import { LANGUAGES } from '@madang/domain/languages';
 import chunk from 'lodash/chunk.js';
 
-import { openPhone } from '../support/phone.js';
-import { createSampleAcademy } from '../support/sampleAcademy.js';
+import { openPhone, unloadPage } from '../support/phone.js';
 import { createTranslate, runSteps, signInAs } from './steps.js';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -84,6 +84,8 @@ export const captureGroup = async (
         }
     }
 
+    await page.unrouteAll();
+    await unloadPage(page);
     await page.context().close();
     for (const { name } of variants) {
         await writeContactSheets(

@@ -29,3 +29,9 @@ export const signIn = async (page, { email, password }) => {
     await fillFields(page, { Email: email, Password: password });
     await pressControl(page, 'Sign in');
 };
+
+/** Fires the `pagehide` that stops the page's listeners. Closing its context does not. */
+export const unloadPage = async (page) => {
+    await page.context().setOffline(false);
+    await page.goto('about:blank');
+};

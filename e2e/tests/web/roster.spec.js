@@ -3,9 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { buildRosterRows, toKoreanCsv } from '@madang/web/test/support/rosters.js';
 import { expect } from '@playwright/test';
 
-import { getControl, openPhone, pressControl, signIn } from '../../support/phone.js';
+import { getControl, pressControl } from '../../support/phone.js';
 import { clickButton, fillFields, openConsolePage, registerAcademy } from '../../support/web.js';
-import { deleteStudents } from './support/backend.js';
 import { findRow, test, uploadRoster } from './support/fixtures.js';
 
 const CLASS_HEADER = ['이름', '생년월일', '보호자', '연락처', '반'];
@@ -19,7 +18,7 @@ const pasteCells = async (page, rows) => {
 
 test('imports 180 students from a CP949 file, and finds them in the app', async ({
     page,
-    browser,
+    launchPhone,
 }) => {
     const rows = buildRosterRows(180);
     const login = await registerAcademy(page);
@@ -29,16 +28,12 @@ test('imports 180 students from a CP949 file, and finds them in the app', async 
     await clickButton(page, 'Import 180 students');
     await expect(page.getByText('180 students imported')).toBeVisible();
 
-    const phone = await openPhone(browser);
-    await signIn(phone, login);
+    const phone = await launchPhone(login);
     await pressControl(phone, /Manage/, 'tab');
     await pressControl(phone, /^Students/);
     await expect(phone.getByText('180 students')).toBeVisible();
     await phone.getByPlaceholder('Search by name or phone').fill(rows.at(-1).name);
     await expect(getControl(phone, new RegExp(rows.at(-1).name))).toBeVisible();
-
-    await deleteStudents(login.joinCode);
-    await phone.context().close();
 });
 
 test('completes an interrupted import without duplicates', async ({ page, openAsOperator }) => {

@@ -1,9 +1,7 @@
 /** Sets up and removes the data of a test without going through a page. */
-import { createAdminApp } from '@madang/dev/emulators/admin';
 import { DEV_CLIENT_CONFIG, FUNCTIONS_URL, HOST, PORTS } from '@madang/dev/environment';
 import { generateId } from '@madang/domain/ids';
 import { buildClassSession } from '@madang/domain/test/builders';
-import { getFirestore } from 'firebase-admin/firestore';
 
 const SIGN_UP_URL = `http://${HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=${DEV_CLIENT_CONFIG.firebase.apiKey}`;
 
@@ -51,18 +49,4 @@ export const createAcademy = async (request) => {
             return account;
         },
     };
-};
-
-/**
- * The Firestore emulator keeps the listeners of a closed page, and resends their whole result on
- * each write to the collection. Leaving a large result behind would stall the later tests.
- */
-export const deleteStudents = async (joinCode) => {
-    const db = getFirestore(createAdminApp());
-    const [academy] = (await db.collection('academies').where('joinCode', '==', joinCode).get())
-        .docs;
-    const students = await db.collection('students').where('academyId', '==', academy.id).get();
-    const batch = db.batch();
-    students.forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
 };

@@ -1,5 +1,4 @@
-import { test as baseTest } from '@playwright/test';
-
+import { test as baseTest } from '../../../support/fixtures.js';
 import { openRoute, submitSignIn } from '../../../support/web.js';
 import { createAcademy } from './backend.js';
 
