@@ -6,13 +6,17 @@ import { requireChromium } from '../runner/prerequisites.js';
 import { runCommand } from '../runner/runCommand.js';
 import { startBackend } from '../runner/startBackend.js';
 
-const WORKSPACES = ['domain', 'backend', 'web', 'mobile', 'e2e'];
+/** The simulation loads the emulators heavily, so it runs alone and last. */
+const SCRIPTS = [
+    ...['domain', 'backend', 'web', 'mobile', 'e2e'].map((workspace) => ['test', workspace]),
+    ['test:simulation', 'mobile'],
+];
 
 await runCommand(async ({ addService }) => {
     requireChromium();
     await startBackend(addService);
-    for (const workspace of WORKSPACES) {
-        await execa('npm', ['test', `--workspace=${workspace}`], { stdio: 'inherit' });
+    for (const [script, workspace] of SCRIPTS) {
+        await execa('npm', ['run', script, `--workspace=${workspace}`], { stdio: 'inherit' });
     }
 
     const missingIndexes = await findMissingIndexes(PROJECT_ID);

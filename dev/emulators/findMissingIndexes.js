@@ -9,7 +9,7 @@ const INDEX_FILE_URL = new URL('../../backend/firestore.indexes.json', import.me
 
 /** The fields that no query sorts by, sums or compares with a range operator. */
 const EQUALITY_FIELD_PATTERN =
-    /(By|Ids?|Name|^(direction|kind|program|role|state|status|weekday))$/;
+    /(By|Ids?|Name|^(direction|id|kind|program|role|state|status|weekday))$/;
 
 const toIndexDefinition = ({ index: { name, queryScope, fields } }) => ({
     collectionGroup: name.match(/collectionGroups\/([^/]+)/)[1],

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 /**
@@ -7,12 +9,13 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
  */
 export const runCommand = async (main) => {
     const stopFunctions = [];
+    const interruption = new AbortController();
+    STOP_SIGNALS.forEach((signal) => process.on(signal, () => interruption.abort()));
+    const stopSignal = once(interruption.signal, 'abort');
     const addService = async (startup) => {
         stopFunctions.unshift(await startup);
+        interruption.signal.throwIfAborted();
     };
-    const stopSignal = new Promise((resolve) => {
-        STOP_SIGNALS.forEach((signal) => process.on(signal, resolve));
-    });
 
     try {
         await main({ addService, stopSignal });

@@ -1,4 +1,4 @@
-/** Usage: npm run screenshots -- [--group NAME]... [--variant ko-dark-360]... [--scene PATTERN] */
+/** Usage: npm run screenshots -- [--group NAME]... [--variant ko-dark-360]... [--scenario PATTERN] */
 import { parseArgs } from 'node:util';
 
 import { isPortFree, requireChromium } from '@madang/dev/runner/prerequisites';
@@ -8,13 +8,13 @@ import { chromium } from '@playwright/test';
 
 import startServers from '../support/startServers.js';
 import { captureGroup, OUTPUT_DIRECTORY, VARIANTS } from './captureGroup.js';
-import { SCENE_GROUPS } from './scenes/index.js';
+import { SCENARIO_GROUPS } from './scenarios/index.js';
 
 const { values: options } = parseArgs({
     options: {
-        group: { type: 'string', multiple: true, default: Object.keys(SCENE_GROUPS) },
+        group: { type: 'string', multiple: true, default: Object.keys(SCENARIO_GROUPS) },
         variant: { type: 'string', multiple: true, default: VARIANTS.map(({ name }) => name) },
-        scene: { type: 'string', default: '.' },
+        scenario: { type: 'string', default: '.' },
     },
 });
 
@@ -29,14 +29,14 @@ await runCommand(async ({ addService }) => {
     const variants = VARIANTS.filter(({ name }) => options.variant.includes(name));
     const languages = [...new Set(variants.map(({ language }) => language))];
     for (const groupName of options.group) {
-        const group = SCENE_GROUPS[groupName];
-        const scenes = Object.entries(group.scenes).filter(([name]) => name.match(options.scene));
+        const group = SCENARIO_GROUPS[groupName];
+        const scenarios = Object.entries(group.scenarios).filter(([name]) => name.match(options.scenario));
         await Promise.all(
             languages.map((language) =>
                 captureGroup(browser, {
                     ...group,
                     groupName,
-                    scenes,
+                    scenarios,
                     language,
                     variants: variants.filter((variant) => variant.language === language),
                 }),

@@ -34,8 +34,8 @@ const writeContactSheets = async (browser, fileName, shots) => {
     const page = await browser.newPage();
     for (const [index, sheetShots] of chunk(shots, SHOTS_PER_SHEET).entries()) {
         const cells = sheetShots.map(
-            ({ sceneName, png }) =>
-                `<div>${sceneName}<br><img src="data:image/png;base64,${png.toString('base64')}"></div>`,
+            ({ scenarioName, png }) =>
+                `<div>${scenarioName}<br><img src="data:image/png;base64,${png.toString('base64')}"></div>`,
         );
         await page.setContent(`
             <style>
@@ -51,25 +51,25 @@ const writeContactSheets = async (browser, fileName, shots) => {
     await page.close();
 };
 
-/** Plays each scene from a restarted app, on a new sample academy, and captures it in each variant. */
+/** Runs each scenario from a restarted app, on a new sample academy, and captures it in each variant. */
 export const captureGroup = async (
     browser,
-    { groupName, role, prepareData, scenes, language, variants },
+    { groupName, role, prepareData, scenarios, language, variants },
 ) => {
     const academy = await createSampleAcademy(prepareData);
     const page = await openPhone(browser, { locale: language, reducedMotion: 'reduce' });
-    const stage = { page, academy, t: createTranslate(language) };
+    const context = { page, academy, t: createTranslate(language) };
     const shots = [];
     page.on('pageerror', (error) => console.error(`${groupName}: ${error.stack}`));
-    await runSteps(stage, role ? [signInAs(role)] : []);
+    await runSteps(context, role ? [signInAs(role)] : []);
 
-    for (const [sceneName, steps] of scenes) {
+    for (const [scenarioName, steps] of scenarios) {
         await page.unrouteAll();
         await page.context().setOffline(false);
         await page.setViewportSize(VIEWPORTS[0]);
         await page.goto(PREVIEW_URL);
-        await runSteps(stage, steps).catch((error) => {
-            console.error(`${groupName}/${sceneName} (${language}) failed: ${error.message}`);
+        await runSteps(context, steps).catch((error) => {
+            console.error(`${groupName}/${scenarioName} (${language}) failed: ${error.message}`);
             process.exitCode = 1;
         });
         await page.mouse.move(0, 0);
@@ -78,9 +78,9 @@ export const captureGroup = async (
             await page.setViewportSize(viewport);
             await page.waitForTimeout(SETTLE_DELAY_MS);
             const png = await page.screenshot({
-                path: path.join(OUTPUT_DIRECTORY, name, `${sceneName}.png`),
+                path: path.join(OUTPUT_DIRECTORY, name, `${scenarioName}.png`),
             });
-            shots.push({ variantName: name, sceneName, png });
+            shots.push({ variantName: name, scenarioName, png });
         }
     }
 

@@ -28,13 +28,13 @@ const pressNamedControl = ({ page, t }, nameOrKey, clickOptions) => {
 };
 
 /** Waits for the screen to load, unless the last step has stalled the database on purpose. */
-export const runSteps = async (stage, steps) => {
+export const runSteps = async (context, steps) => {
     for (const step of steps) {
-        await (typeof step === 'function' ? step(stage) : pressNamedControl(stage, step));
+        await (typeof step === 'function' ? step(context) : pressNamedControl(context, step));
     }
-    await stage.page.getByRole('heading').first().waitFor();
+    await context.page.getByRole('heading').first().waitFor();
     if (!steps.includes(stallDatabase)) {
-        await stage.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+        await context.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
     }
 };
 
@@ -43,7 +43,7 @@ export const openTab =
     ({ page, t }) =>
         getControl(page, t(key), 'tab').click();
 
-export const longPress = (name) => (stage) => pressNamedControl(stage, name, { delay: 800 });
+export const longPress = (name) => (context) => pressNamedControl(context, name, { delay: 800 });
 
 export const fillField =
     (key, value) =>
@@ -77,13 +77,13 @@ export const chooseInCheckout =
     ({ page }) =>
         page.frameLocator('iframe').locator(`button[value=${action}]`).click();
 
-export const signInAs = (role) => async (stage) => {
-    const { email, password } = stage.academy.logins[role];
-    await runSteps(stage, [
+export const signInAs = (role) => async (context) => {
+    const { email, password } = context.academy.logins[role];
+    await runSteps(context, [
         'auth.signIn',
         fillField('auth.email', email),
         fillField('auth.password', password),
         'auth.signIn',
     ]);
-    await getControl(stage.page, stage.t('auth.email'), 'textbox').waitFor({ state: 'hidden' });
+    await getControl(context.page, context.t('auth.email'), 'textbox').waitFor({ state: 'hidden' });
 };

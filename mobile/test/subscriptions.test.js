@@ -31,8 +31,8 @@ afterEach(() => jest.useRealTimers());
 test('shares one listener among the users of a query', () => {
     const query = createFakeQuery();
 
-    subscriptions.retain(query);
-    subscriptions.retain(query);
+    subscriptions.retainQuery(query);
+    subscriptions.retainQuery(query);
 
     expect(query.subscribe).toHaveBeenCalledTimes(1);
 });
@@ -40,14 +40,14 @@ test('shares one listener among the users of a query', () => {
 test('stops the listener when its last user releases it', () => {
     const query = createFakeQuery();
 
-    subscriptions.retain(query)();
+    subscriptions.retainQuery(query)();
     jest.advanceTimersByTime(0);
 
     expect(query.unsubscribe).toHaveBeenCalledTimes(1);
 });
 
 test('fails with a timeout after 10 seconds without data', () => {
-    subscriptions.retain(createFakeQuery());
+    subscriptions.retainQuery(createFakeQuery());
 
     jest.advanceTimersByTime(9999);
     expect(getResult()).toBeUndefined();
@@ -58,7 +58,7 @@ test('fails with a timeout after 10 seconds without data', () => {
 
 test('recovers when data arrives after the timeout', () => {
     const query = createFakeQuery();
-    subscriptions.retain(query);
+    subscriptions.retainQuery(query);
     jest.advanceTimersByTime(10_000);
 
     query.emitData(['Ara']);
@@ -71,7 +71,7 @@ test('does not replace server data with a cache read that finishes later', async
     queryCache.write('students', ['cached']);
     await jest.runAllTimersAsync();
 
-    subscriptions.retain(query);
+    subscriptions.retainQuery(query);
     query.emitData(['current']);
     await jest.runAllTimersAsync();
 

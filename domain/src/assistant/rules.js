@@ -155,8 +155,8 @@ export const findDueRefunds = ({ refundInvoices }) =>
             values: { amountKrw: refundDueKrw },
         }));
 
-export const findDeletionRequests = ({ departingMembers }) =>
-    departingMembers
+export const findDeletionRequests = ({ membersAwaitingDeletion }) =>
+    membersAwaitingDeletion
         .filter(({ deletionRequestedAt }) => deletionRequestedAt !== null)
         .map(({ id, name, deletionRequestedAt }) => ({
             type: 'deletionRequest',

@@ -36,7 +36,7 @@ const listTypes = (time, facts) => {
         openInvoices: [],
         refundInvoices: [],
         pendingApplications: [],
-        departingMembers: [],
+        membersAwaitingDeletion: [],
     };
     return map(
         listAttentionItems({ ...emptyFacts, ...facts, nowMs: Date.parse(getInstant(time)) }),
@@ -90,10 +90,10 @@ const CASES = [
     ],
     ['no refund due', { refundInvoices: [buildInvoice({ refundDueKrw: 0 })] }, []],
     ['a refund due', { refundInvoices: [buildInvoice({ refundDueKrw: 1 })] }, ['refundDue']],
-    ['a cancelled deletion request', { departingMembers: [buildMember()] }, []],
+    ['a cancelled deletion request', { membersAwaitingDeletion: [buildMember()] }, []],
     [
         'a deletion request',
-        { departingMembers: [buildMember({ deletionRequestedAt: getInstant('09:00') })] },
+        { membersAwaitingDeletion: [buildMember({ deletionRequestedAt: getInstant('09:00') })] },
         ['deletionRequest'],
     ],
     [

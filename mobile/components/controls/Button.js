@@ -33,7 +33,7 @@ const Button = ({
 }) => {
     const colors = useColors();
     const tokens = isDisabled ? getDisabledTokens(VARIANTS[variant]) : VARIANTS[variant];
-    const paint = { backgroundColor: colors[tokens.fill], borderColor: colors[tokens.border] };
+    const colorStyle = { backgroundColor: colors[tokens.fill], borderColor: colors[tokens.border] };
 
     return (
         <Touchable
@@ -46,7 +46,7 @@ const Button = ({
                 isSmall && styles.small,
                 tokens.border && styles.bordered,
                 isFlexible && styles.flexible,
-                paint,
+                colorStyle,
             ]}
             {...props}
         >

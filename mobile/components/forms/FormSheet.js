@@ -33,7 +33,7 @@ const FormSheet = ({
             onClose();
         },
     });
-    const submit = form.handleSubmit((values) => action.run(buildInput(values)));
+    const submitForm = form.handleSubmit((values) => action.run(buildInput(values)));
 
     return (
         <>
@@ -45,7 +45,7 @@ const FormSheet = ({
                         action={action}
                         label={submitLabel ?? t('common.save')}
                         variant={submitVariant}
-                        onPress={submit}
+                        onPress={submitForm}
                     >
                         {secondaryButton}
                     </ActionBar>

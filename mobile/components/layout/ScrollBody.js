@@ -1,12 +1,14 @@
 import { createContext, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../src/theme';
 
 /** Provides `scrollToView(view)`, with which an invalid field brings itself into sight. */
 export const ScrollContext = createContext(null);
 
-const ScrollBody = ({ gap = 'md', contentStyle, children }) => {
+const ScrollBody = ({ gap = 'md', hasBottomInset = true, contentStyle, children }) => {
+    const insets = useSafeAreaInsets();
     const scrollRef = useRef(null);
     const contentRef = useRef(null);
 
@@ -20,7 +22,7 @@ const ScrollBody = ({ gap = 'md', contentStyle, children }) => {
         <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.container}
+            contentContainerStyle={[styles.container, hasBottomInset && { paddingBottom: insets.bottom }]}
         >
             <View
                 ref={contentRef}

@@ -55,7 +55,7 @@ const SheetPanel = ({ title, message, list, footer, onClose, children }) => {
                     />
                 </View>
                 {list ?? (
-                    <ScrollBody gap="lg" contentStyle={styles.body}>
+                    <ScrollBody gap="lg" hasBottomInset={false} contentStyle={styles.body}>
                         {Boolean(message) && <AppText color="onSurfaceVariant">{message}</AppText>}
                         {children}
                     </ScrollBody>

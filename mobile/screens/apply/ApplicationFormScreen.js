@@ -81,7 +81,7 @@ const ApplicationFormScreen = ({ navigation, route }) => {
             navigation.replace('ApplicationStatus', { statusToken });
         },
     });
-    const submit = form.handleSubmit(({ hasConsent, ...application }) =>
+    const submitForm = form.handleSubmit(({ hasConsent, ...application }) =>
         action.run({ id, joinCode, hasConsent, application }),
     );
     const showNextStep = form.handleSubmit(() => setStepIndex(stepIndex + 1));
@@ -122,7 +122,7 @@ const ApplicationFormScreen = ({ navigation, route }) => {
                         <Button isFlexible label={t('common.next')} onPress={showNextStep} />
                     </Row>
                 ) : (
-                    <ActionBar action={action} label={t('apply.submit')} onPress={submit}>
+                    <ActionBar action={action} label={t('apply.submit')} onPress={submitForm}>
                         {backButton}
                     </ActionBar>
                 )}

@@ -25,7 +25,7 @@ const GuardianInviteSheet = ({ students, studentIds, recipientName = null, onClo
     const action = useAction(createInvite, {
         onSuccess: (result) => setInviteCode(result.inviteCode),
     });
-    const submit = form.handleSubmit((values) =>
+    const submitForm = form.handleSubmit((values) =>
         action.run({ ...values, academyId, id, role: 'parent', recipientName }),
     );
 
@@ -52,7 +52,7 @@ const GuardianInviteSheet = ({ students, studentIds, recipientName = null, onClo
             title={t('invites.inviteGuardian')}
             message={t('invites.inviteGuardianHint')}
             onClose={onClose}
-            footer={<ActionBar action={action} label={t('invites.create')} onPress={submit} />}
+            footer={<ActionBar action={action} label={t('invites.create')} onPress={submitForm} />}
         >
             <SelectField
                 control={form.control}

@@ -14,11 +14,11 @@ export const createFirebase = ({ options, persistence, appName }) => {
     };
 };
 
-/** Skips the SDK's reconnection backoff, which can last many seconds. */
-export const reconnect = async ({ db }) => {
-    await disableNetwork(db);
-    await enableNetwork(db);
-};
+/**
+ * Skips the SDK's reconnection backoff, which can last many seconds. Both calls enter the SDK's
+ * queue together, because two `enableNetwork` calls in a row fail an assertion that stops Firestore.
+ */
+export const reconnect = ({ db }) => Promise.all([disableNetwork(db), enableNetwork(db)]);
 
 /** Returns the api function `(firebase, input)` that invokes the callable `name`. */
 export const bindCallable =

@@ -17,7 +17,7 @@ export const queryStaff = (academyId) =>
 export const queryMembersAwaitingDeletion = (academyId) =>
     describeAcademyQuery('members', academyId, {
         filters: [['deletionRequestedAt', '!=', null]],
-        cacheName: 'departingMembers',
+        cacheName: 'membersAwaitingDeletion',
     });
 
 /** Applies `changes` to each of the user's own `memberships`. */

@@ -40,11 +40,8 @@ export const queryStudentRideEventsFrom = (student, date) =>
         cacheName: 'rideEvents',
     });
 
-/**
- * Applies a ride mark and returns its queue result. A transaction that timed out can still have
- * committed, so a mark that is not newer than the stored one changes nothing.
- */
-export const saveRideMark = ({ db }, mark) =>
+/** A mark that is not newer than the stored one changes nothing, so repeating it is safe. */
+const applyRideMark = (db, mark) =>
     runTransaction(db, async (transaction) => {
         const reference = doc(db, 'rideEvents', mark.rideEventId);
         const rideEvent = (await transaction.get(reference)).data();
@@ -58,6 +55,21 @@ export const saveRideMark = ({ db }, mark) =>
         transaction.update(reference, changes);
         return { status: 'applied' };
     });
+
+/**
+ * Returns the queue result of a ride mark. An attempt that timed out can commit between this one's
+ * read and write, which the rules then deny. So a denial is final only when it is repeated.
+ */
+export const saveRideMark = async ({ db }, mark) => {
+    try {
+        return await applyRideMark(db, mark);
+    } catch (error) {
+        if (error.code !== 'permission-denied') {
+            throw error;
+        }
+        return applyRideMark(db, mark);
+    }
+};
 
 export const saveShuttleRoute = bindCallable('saveShuttleRoute');
 export const deleteShuttleRoute = bindCallable('deleteShuttleRoute');

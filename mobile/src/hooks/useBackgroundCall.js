@@ -10,11 +10,11 @@ export const useBackgroundCall = (perform, input) => {
     const { firebase } = useRuntime();
     const isOnline = useIsOnline();
     const inputKey = input && JSON.stringify(input);
-    const call = useEffectEvent(() => perform(firebase, input).catch(() => {}));
+    const sendRequest = useEffectEvent(() => perform(firebase, input).catch(() => {}));
 
     useEffect(() => {
         if (isOnline && inputKey) {
-            call();
+            sendRequest();
         }
     }, [isOnline, inputKey]);
 };

@@ -23,7 +23,7 @@ export const useStaffOverview = () => {
             pendingApplications: queryAsOperator(queryPendingApplications),
             openInvoices: queryAsOperator(queryOpenInvoices),
             refundInvoices: queryAsOperator(queryInvoicesWithRefundDue),
-            departingMembers: queryAsOperator(queryMembersAwaitingDeletion),
+            membersAwaitingDeletion: queryAsOperator(queryMembersAwaitingDeletion),
         }),
     );
 };

@@ -51,8 +51,8 @@ export const useSubscription = (unstableQueriesByName) => {
     );
 
     useEffect(() => {
-        const releaseFunctions = queries.map(subscriptions.retain);
-        return () => releaseFunctions.forEach((release) => release());
+        const releaseFunctions = queries.map(subscriptions.retainQuery);
+        return () => releaseFunctions.forEach((releaseQuery) => releaseQuery());
     }, [queries, subscriptions]);
 
     useEffect(() => {

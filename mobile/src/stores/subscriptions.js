@@ -51,12 +51,12 @@ export const createSubscriptions = ({ firebase, queryCache }) => {
     };
 
     /** Starts or shares the listener of `query`, and returns the function that releases it. */
-    const retain = (query) => {
+    const retainQuery = (query) => {
         const listener = listeners.get(query.key) ?? { userCount: 0, stop: startListener(query) };
         listener.userCount += 1;
         listeners.set(query.key, listener);
 
-        const release = () => {
+        const releaseQuery = () => {
             listener.userCount -= 1;
             if (listener.userCount === 0) {
                 listener.stop();
@@ -65,7 +65,7 @@ export const createSubscriptions = ({ firebase, queryCache }) => {
             }
         };
         // Deferred, so that a query which the next render retains again is not read again.
-        return () => setTimeout(release, 0);
+        return () => setTimeout(releaseQuery, 0);
     };
 
     const restartIfFailed = (query) => {
@@ -77,5 +77,5 @@ export const createSubscriptions = ({ firebase, queryCache }) => {
         }
     };
 
-    return { store, retain, restartIfFailed };
+    return { store, retainQuery, restartIfFailed };
 };

@@ -23,7 +23,7 @@ const stepArbitrary = fc.record({
 });
 
 /** Returns the server's final states, the newest mark of each row, and the entries left queued. */
-const playSteps = async (steps, faults) => {
+const executeSteps = async (steps, faults) => {
     jest.useFakeTimers({ now: Date.parse(combineDateAndTime(TUESDAY, '15:00')) });
     const server = createMarkServer();
     const remainingFaults = [...faults];
@@ -79,7 +79,7 @@ test('two devices end with each row at its newest mark and both queues empty', a
         fc.array(stepArbitrary, { minLength: 10, maxLength: 40 }),
         fc.array(fc.constantFrom(null, 'requestLost', 'responseLost')),
         async (steps, faults) => {
-            const { finalStates, newestStates, queuedEntries } = await playSteps(steps, faults);
+            const { finalStates, newestStates, queuedEntries } = await executeSteps(steps, faults);
 
             expect(finalStates).toEqual(newestStates);
             expect(queuedEntries).toEqual([]);

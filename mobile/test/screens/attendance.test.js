@@ -69,6 +69,17 @@ test('keeps a row in place when a mark takes it out of the filter', async () => 
     await phone.expectLabel('Ara, Present');
 });
 
+test('opens the list of a tile on Staff home', async () => {
+    const { phone } = await openRoster(['Ara', 'Bom']);
+    await phone.pressControls('Ara, Expected');
+    await phone.openTab('Home');
+
+    await phone.pressControls('Entered 1');
+
+    await phone.expectText('Ara');
+    await phone.expectNoText('Bom');
+});
+
 test('adds a walk-in student to today’s class', async () => {
     const academy = await createTestAcademy();
     await academy.addClassSession();

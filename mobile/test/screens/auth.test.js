@@ -3,6 +3,7 @@ import { buildInvite } from '@madang/domain/test/builders';
 import { createAccount, createCredentials, createTestAcademy } from '../support/academy';
 import { createFakeDevice } from '../support/fakeServices';
 import { submitSignIn } from '../support/flows';
+import { interceptRequest } from '../support/interceptRequest';
 import { launchApp } from '../support/phone';
 
 test('shows an inline error for a wrong password', async () => {
@@ -15,14 +16,21 @@ test('shows an inline error for a wrong password', async () => {
 
 test('shows "Check your connection" when sign-in cannot reach the server', async () => {
     const phone = await launchApp();
-    const fetchSpy = jest
-        .spyOn(global, 'fetch')
-        .mockRejectedValueOnce(new TypeError('Network request failed'));
+    interceptRequest('signInWithPassword', () => Promise.reject(new TypeError('Network request failed')));
 
     await submitSignIn(phone, createCredentials());
 
     await phone.expectText('Check your connection');
-    fetchSpy.mockRestore();
+});
+
+test('offers a retry when sign-in gets no answer', async () => {
+    const phone = await launchApp();
+    interceptRequest('signInWithPassword', () => new Promise(() => {}));
+    await submitSignIn(phone, (await createTestAcademy()).operator);
+
+    await phone.pressControls('Try again');
+
+    await phone.expectText('Hanbit Academy');
 });
 
 test('blocks an account that has no academy', async () => {

@@ -88,6 +88,15 @@ test('keeps a mark while a network that reports online answers nothing', async (
     silentServer.close().closeAllConnections();
 });
 
+test('stays live after a connection that drops and returns twice in a row', async () => {
+    const { academy, phone, student } = await queueOneMark();
+
+    [true, false, true].forEach((isOnline) => phone.network.setOnline(isOnline));
+    await academy.addStudent({ name: 'Bom', classIds: student.classIds });
+
+    await phone.expectText('Bom');
+});
+
 test('warns about unsent marks before signing out', async () => {
     const { phone } = await queueOneMark();
 

@@ -3,6 +3,7 @@ import { createFormatters } from '@madang/domain/formatters';
 import { buildInvoice, buildTuitionPlan } from '@madang/domain/test/builders';
 
 import { createTestAcademy, TODAY } from '../support/academy';
+import { interceptRequest } from '../support/interceptRequest';
 import { openScreen } from '../support/phone';
 
 const MONTH = toMonth(TODAY);
@@ -115,15 +116,17 @@ test('shows "Check with the academy" for a payment pending over 30 minutes', asy
     await phone.expectText(/Check with the academy$/);
 });
 
-test('shows the bank account on an unpaid invoice', async () => {
+test('shows the bank account in place of Pay when no provider is configured', async () => {
     const { academy } = await createAcademyWithInvoice(
         {},
         { bankAccount: { bankName: 'KB', accountNumber: '123-45-6789', holderName: 'Minji Kang' } },
     );
+    interceptRequest('getPaymentOptions', async () => Response.json({ result: { canPayOnline: false } }));
 
-    const phone = await openScreen(academy.parent, 'Today', '₩150,000');
+    const phone = await openScreen(academy.parent, 'Today', 'How to pay');
 
     await phone.expectText('123-45-6789');
+    await phone.expectNoText('Pay');
 });
 
 test('shares a receipt with its number, academy, child, program, period, amount and method', async () => {

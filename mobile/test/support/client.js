@@ -4,11 +4,11 @@ import { systemClock } from '@madang/domain/dates';
 import { generateId } from '@madang/domain/ids';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { createStore } from 'zustand';
 
 import { signIn } from '../../src/api/auth';
-import { createFirebase } from '../../src/api/firebase';
+import { createFirebase, reconnect } from '../../src/api/firebase';
 import { createBatchSender } from '../../src/queue/createBatchSender';
 import { createQueueStore } from '../../src/queue/createQueueStore';
 import { startReplay } from '../../src/queue/startReplay';
@@ -46,7 +46,7 @@ export const startClient = async (user) => {
         firebase,
         queue,
         setOnline: async (isOnline) => {
-            await (isOnline ? enableNetwork : disableNetwork)(firebase.db);
+            await (isOnline ? reconnect(firebase) : disableNetwork(firebase.db));
             statusStore.setState({ isOnline });
         },
     };

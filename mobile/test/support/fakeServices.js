@@ -2,7 +2,7 @@
 export const createFakeStorage = () => {
     const values = new Map();
     const storage = { failure: null, values };
-    const guard =
+    const addFailureCheck =
         (operation) =>
         async (...args) => {
             if (storage.failure) {
@@ -11,10 +11,10 @@ export const createFakeStorage = () => {
             return operation(...args);
         };
     return Object.assign(storage, {
-        getItem: guard((key) => values.get(key) ?? null),
-        setItem: guard((key, value) => values.set(key, value)),
-        removeItem: guard((key) => values.delete(key)),
-        getAllKeys: guard(() => [...values.keys()]),
+        getItem: addFailureCheck((key) => values.get(key) ?? null),
+        setItem: addFailureCheck((key, value) => values.set(key, value)),
+        removeItem: addFailureCheck((key) => values.delete(key)),
+        getAllKeys: addFailureCheck(() => [...values.keys()]),
     });
 };
 

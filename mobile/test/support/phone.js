@@ -28,7 +28,7 @@ const CONTROL_ROLE = /^(button|radio|checkbox|switch)$/;
 const runningPhones = createStore(() => ({ phones: [] }));
 let root = null;
 
-const PhoneRack = () =>
+const PhoneList = () =>
     useStore(runningPhones).phones.map(({ id, services }) => (
         <View key={id} testID={id}>
             <App services={services} />
@@ -120,7 +120,7 @@ const createGestures = (queries) => {
 export const launchApp = async (options = {}) => {
     const services = await createServices(options);
     const phone = { id: generateId(), services };
-    root ??= render(<PhoneRack />);
+    root ??= render(<PhoneList />);
     await act(async () => runningPhones.setState(({ phones }) => ({ phones: [...phones, phone] })));
     const queries = within(root.getByTestId(phone.id));
 

@@ -6,9 +6,9 @@ import xor from 'lodash/xor';
 import { ChoiceRow, NameBadge, RowGroup, Section } from '../../../components';
 import { useText } from '../../../src/hooks/useText';
 
-const RiderGroup = ({ group: { time, students }, direction, getObstacle, value, onChange }) => {
+const RiderGroup = ({ group: { time, students }, direction, getExclusionReason, value, onChange }) => {
     const { t } = useText();
-    const availableIds = map(students, 'id').filter((id) => !getObstacle(id));
+    const availableIds = map(students, 'id').filter((id) => !getExclusionReason(id));
     const isAllSelected = availableIds.every((id) => value.includes(id));
     const toggleAll = () =>
         onChange(
@@ -36,11 +36,11 @@ const RiderGroup = ({ group: { time, students }, direction, getObstacle, value, 
                         leading={<NameBadge name={name} />}
                         title={name}
                         subtitle={
-                            getObstacle(id) ? t(`shuttle.obstacles.${getObstacle(id)}`) : stopLabel
+                            getExclusionReason(id) ? t(`shuttle.obstacles.${getExclusionReason(id)}`) : stopLabel
                         }
-                        subtitleColor={getObstacle(id) ? 'warning' : undefined}
+                        subtitleColor={getExclusionReason(id) ? 'warning' : undefined}
                         isSelected={value.includes(id)}
-                        isDisabled={getObstacle(id) === 'inOtherRun' && !value.includes(id)}
+                        isDisabled={getExclusionReason(id) === 'inOtherRun' && !value.includes(id)}
                         onPress={() => onChange(xor(value, [id]))}
                     />
                 ))}
@@ -49,7 +49,7 @@ const RiderGroup = ({ group: { time, students }, direction, getObstacle, value, 
     );
 };
 
-/** Selects riders among `groups`. `getObstacle(studentId)` says why one is not expected to ride. */
+/** Selects riders among `groups`. `getExclusionReason(studentId)` says why one is not expected to ride. */
 const RiderPicker = ({ groups, ...groupProps }) => {
     const { t } = useText();
     if (groups.length === 0) {

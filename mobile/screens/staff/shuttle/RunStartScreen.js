@@ -54,7 +54,7 @@ const RunStartForm = ({
         .filter((rideEvent) => isRideActive(rideEvent) && rideEvent.runId !== runId)
         .map(({ studentId }) => studentId);
 
-    const getObstacle = (studentId) => {
+    const getExclusionReason = (studentId) => {
         if (ridingIds.includes(studentId)) {
             return 'inOtherRun';
         }
@@ -68,15 +68,15 @@ const RunStartForm = ({
         }));
         return groupRidersByClassTime({ route, direction, students: riders, rosterRows });
     };
-    const suggestRiderIds = (trip) =>
-        map(findNearestGroup(listGroups(trip), currentTime)?.students, 'id').filter(
-            (id) => !getObstacle(id),
+    const suggestRiderIds = (values) =>
+        map(findNearestGroup(listGroups(values), currentTime)?.students, 'id').filter(
+            (id) => !getExclusionReason(id),
         );
 
-    const firstTrip = { routeId: sortedRoutes[0]?.id, direction: 'toAcademy' };
+    const defaultRoute = { routeId: sortedRoutes[0]?.id, direction: 'toAcademy' };
     const form = useSchemaForm(runFormSchema, {
-        ...firstTrip,
-        studentIds: suggestRiderIds(firstTrip),
+        ...defaultRoute,
+        studentIds: suggestRiderIds(defaultRoute),
         driverName: sessionStore.getState().lastDriverName,
         hasCheckedSeatBelts: false,
     });
@@ -122,7 +122,7 @@ const RunStartForm = ({
                         {...field}
                         groups={listGroups({ routeId, direction })}
                         direction={direction}
-                        getObstacle={getObstacle}
+                        getExclusionReason={getExclusionReason}
                     />
                 )}
             </FormField>

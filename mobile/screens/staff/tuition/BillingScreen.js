@@ -48,7 +48,7 @@ const amountFormSchema = chargeSchema.pick({ amountKrw: true });
 const AmountSheet = ({ line, onChange, onClose }) => {
     const { t } = useText();
     const form = useSchemaForm(amountFormSchema, { amountKrw: String(line.amountKrw) });
-    const submit = form.handleSubmit(({ amountKrw }) => {
+    const submitForm = form.handleSubmit(({ amountKrw }) => {
         onChange(amountKrw);
         onClose();
     });
@@ -57,7 +57,7 @@ const AmountSheet = ({ line, onChange, onClose }) => {
             title={line.student.name}
             message={t('billing.changeAmountHint')}
             onClose={onClose}
-            footer={<Button label={t('common.done')} onPress={submit} />}
+            footer={<Button label={t('common.done')} onPress={submitForm} />}
         >
             <AmountField control={form.control} name="amountKrw" label={t('tuition.amount')} />
         </Sheet>

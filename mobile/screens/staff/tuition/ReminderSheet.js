@@ -25,7 +25,7 @@ import { useSubscription } from '../../../src/hooks/useSubscription';
 import { useText } from '../../../src/hooks/useText';
 
 /** Groups the invoices of students with no guardian in the app by their first contact. */
-const listOfflineFamilies = (invoices, students) => {
+const listFamiliesWithoutApp = (invoices, students) => {
     const studentsById = keyBy(students, 'id');
     const debts = invoices
         .filter(({ studentId }) => studentsById[studentId]?.guardianIds.length === 0)
@@ -89,7 +89,7 @@ const ReminderSheet = ({ invoices, onClose }) => {
                 <LiveContent subscription={subscription} isInline>
                     {({ students }) => (
                         <RowGroup emptyMessage={t('reminders.allInApp')}>
-                            {listOfflineFamilies(invoices, students).map((family) => (
+                            {listFamiliesWithoutApp(invoices, students).map((family) => (
                                 <ListRow
                                     key={family.key}
                                     title={family.names}

@@ -34,7 +34,7 @@ const addEdgeCases = (collections) => {
 export const daily = {
     role: 'operator',
     prepareData: addEdgeCases,
-    scenes: {
+    scenarios: {
         home: [],
         'home-end': [waitForText('home.expected'), scrollToEnd],
         attendance: [OPEN_ATTENDANCE, /김도윤/],
@@ -61,7 +61,7 @@ export const daily = {
 export const students = {
     role: 'operator',
     prepareData: addEdgeCases,
-    scenes: {
+    scenarios: {
         applications: [OPEN_MANAGE, 'applications.title'],
         application: OPEN_APPLICATION,
         'application-edit': [...OPEN_APPLICATION, 'applications.edit'],
@@ -93,7 +93,7 @@ export const students = {
 
 export const manage = {
     role: 'operator',
-    scenes: {
+    scenarios: {
         manage: [OPEN_MANAGE],
         tuition: [...OPEN_TUITION, waitForText('tuition.collected')],
         billing: [...OPEN_TUITION, 'common.following.month', 'billing.title'],
@@ -125,7 +125,7 @@ export const manage = {
 
 export const instructor = {
     role: 'instructor',
-    scenes: {
+    scenarios: {
         'instructor-home': [],
         'instructor-students': [openTab('students.title')],
         'attendance-locked': [
@@ -147,7 +147,7 @@ export const instructor = {
 export const states = {
     role: 'operator',
     prepareData: ({ academies, members }) => ({ academies, members }),
-    scenes: {
+    scenarios: {
         'empty-home': [],
         'empty-attendance': [OPEN_ATTENDANCE],
         'empty-schedule': [OPEN_SCHEDULE],

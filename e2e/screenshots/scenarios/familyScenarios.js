@@ -28,7 +28,7 @@ const OPEN_SETTINGS = openTab('settings.title');
 const OPEN_DELETION = [OPEN_SETTINGS, 'deletion.title'];
 
 export const guest = {
-    scenes: {
+    scenarios: {
         welcome: [],
         'sign-in-failed': [
             'auth.signIn',
@@ -60,12 +60,12 @@ export const guest = {
 
 export const nonMember = {
     role: 'nonMember',
-    scenes: { 'no-academy': [], 'join-invalid': ['auth.haveInvite', 'invites.join'] },
+    scenarios: { 'no-academy': [], 'join-invalid': ['auth.haveInvite', 'invites.join'] },
 };
 
 export const parent = {
     role: 'parent',
-    scenes: {
+    scenarios: {
         today: [],
         'today-news': ['inbox.notNow', scrollToEnd],
         'absence-sheet': ['absences.report'],
