@@ -33,7 +33,7 @@ module.exports = {
             testMatch: ['<rootDir>/test/simulation/*.js'],
         },
     ],
-    maxWorkers: 2,
+    maxWorkers: '75%',
     workerIdleMemoryLimit: '1500MB',
     testTimeout: 120_000,
     // Firestore leaves a 45-second timer behind after terminate().

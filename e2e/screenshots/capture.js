@@ -30,7 +30,9 @@ await runCommand(async ({ addService }) => {
     const languages = [...new Set(variants.map(({ language }) => language))];
     for (const groupName of options.group) {
         const group = SCENARIO_GROUPS[groupName];
-        const scenarios = Object.entries(group.scenarios).filter(([name]) => name.match(options.scenario));
+        const scenarios = Object.entries(group.scenarios).filter(([name]) =>
+            name.match(options.scenario),
+        );
         await Promise.all(
             languages.map((language) =>
                 captureGroup(browser, {

@@ -16,6 +16,8 @@ test('shows an attendant’s drop-off on the parent’s screen and as a notifica
 
     await pressControl(attendantPhone, '김도윤: Dropped off');
 
-    await expect(parentPhone.getByRole('status').getByText(/김도윤 got off 1호차 at \d\d:\d\d/)).toBeVisible();
+    await expect(
+        parentPhone.getByRole('status').getByText(/김도윤 got off 1호차 at \d\d:\d\d/),
+    ).toBeVisible();
     await expect(getControl(parentPhone, '도윤 was dropped off', 'heading')).toBeVisible();
 });

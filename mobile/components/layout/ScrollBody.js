@@ -22,7 +22,10 @@ const ScrollBody = ({ gap = 'md', hasBottomInset = true, contentStyle, children 
         <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.container, hasBottomInset && { paddingBottom: insets.bottom }]}
+            contentContainerStyle={[
+                styles.container,
+                hasBottomInset && { paddingBottom: insets.bottom },
+            ]}
         >
             <View
                 ref={contentRef}

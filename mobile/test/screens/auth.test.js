@@ -16,7 +16,9 @@ test('shows an inline error for a wrong password', async () => {
 
 test('shows "Check your connection" when sign-in cannot reach the server', async () => {
     const phone = await launchApp();
-    interceptRequest('signInWithPassword', () => Promise.reject(new TypeError('Network request failed')));
+    interceptRequest('signInWithPassword', () =>
+        Promise.reject(new TypeError('Network request failed')),
+    );
 
     await submitSignIn(phone, createCredentials());
 

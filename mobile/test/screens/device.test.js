@@ -13,7 +13,9 @@ test('shows the new day’s roster on a return from the background past midnight
     const deviceClock = createManualClock(toInstant(Date.now()));
     const phone = await launchApp({ user: academy.instructor, deviceClock });
     await waitForCache(phone, ['attendance', 'cancellations', 'absenceReports', 'rideEvents']);
-    await waitFor(() => expect(JSON.parse(phone.storage.values.get('preferences')).state.clockOffsetMs).not.toBe(0));
+    await waitFor(() =>
+        expect(JSON.parse(phone.storage.values.get('preferences')).state.clockOffsetMs).not.toBe(0),
+    );
     await phone.disconnect();
 
     deviceClock.advanceTime(DAY_MS);

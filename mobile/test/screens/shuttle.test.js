@@ -85,7 +85,10 @@ test('reports no refusal when an earlier attempt commits just before its retry',
     const academy = await createTestAcademy();
     const { rideEvent } = await academy.addRun(await academy.addStudent());
     const { firebase, queue } = await startClient(academy.instructor);
-    const { payload: mark } = buildRideEntry(queue, rideEvent, { state: 'onBoard', by: academy.instructor.authUserId });
+    const { payload: mark } = buildRideEntry(queue, rideEvent, {
+        state: 'onBoard',
+        by: academy.instructor.authUserId,
+    });
     interceptRequest(':commit', async (sendRequest) => {
         await saveRideMark(firebase, mark);
         return sendRequest();

@@ -121,7 +121,9 @@ test('shows the bank account in place of Pay when no provider is configured', as
         {},
         { bankAccount: { bankName: 'KB', accountNumber: '123-45-6789', holderName: 'Minji Kang' } },
     );
-    interceptRequest('getPaymentOptions', async () => Response.json({ result: { canPayOnline: false } }));
+    interceptRequest('getPaymentOptions', async () =>
+        Response.json({ result: { canPayOnline: false } }),
+    );
 
     const phone = await openScreen(academy.parent, 'Today', 'How to pay');
 

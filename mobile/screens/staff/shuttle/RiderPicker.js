@@ -6,7 +6,13 @@ import xor from 'lodash/xor';
 import { ChoiceRow, NameBadge, RowGroup, Section } from '../../../components';
 import { useText } from '../../../src/hooks/useText';
 
-const RiderGroup = ({ group: { time, students }, direction, getExclusionReason, value, onChange }) => {
+const RiderGroup = ({
+    group: { time, students },
+    direction,
+    getExclusionReason,
+    value,
+    onChange,
+}) => {
     const { t } = useText();
     const availableIds = map(students, 'id').filter((id) => !getExclusionReason(id));
     const isAllSelected = availableIds.every((id) => value.includes(id));
@@ -36,7 +42,9 @@ const RiderGroup = ({ group: { time, students }, direction, getExclusionReason, 
                         leading={<NameBadge name={name} />}
                         title={name}
                         subtitle={
-                            getExclusionReason(id) ? t(`shuttle.obstacles.${getExclusionReason(id)}`) : stopLabel
+                            getExclusionReason(id)
+                                ? t(`shuttle.obstacles.${getExclusionReason(id)}`)
+                                : stopLabel
                         }
                         subtitleColor={getExclusionReason(id) ? 'warning' : undefined}
                         isSelected={value.includes(id)}
