@@ -36,6 +36,7 @@ input[type='time'] {
     border: 1px solid #8b8a9b;
     border-radius: 12px;
     font: 22px Pretendard-Bold;
+    color-scheme: light dark;
 }
 
 iframe {

@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import { createServer } from 'vite';
-
 import { HOST, PORTS } from '../environment.js';
 import { ROOT_DIRECTORY } from './paths.js';
 import { requireFreePorts } from './prerequisites.js';
@@ -10,13 +8,14 @@ import { startProcess } from './startProcess.js';
 /** Serves the entry point in `dev/<name>/`, `web` or `preview`, and returns the stop function. */
 export const startVite = async (name) => {
     await requireFreePorts([name]);
-    const server = await createServer({
-        configFile: path.join(ROOT_DIRECTORY, 'dev', name, 'vite.config.js'),
-        logLevel: 'warn',
-        server: { host: HOST, port: PORTS[name], strictPort: true },
+    return startProcess({
+        name,
+        command: 'vite',
+        args: [`--host=${HOST}`, `--port=${PORTS[name]}`, '--strictPort'],
+        readyPattern: /ready in/,
+        cwd: path.join(ROOT_DIRECTORY, 'dev', name),
+        preferLocal: true,
     });
-    await server.listen();
-    return () => server.close();
 };
 
 export const startMetro = async () => {

@@ -9,12 +9,14 @@ const PATTERNS = {
         monthDay: 'MMM D',
         dateWithWeekday: 'dddd, MMMM D',
         month: 'MMMM YYYY',
+        shortMonth: 'MMM YYYY',
     },
     ko: {
         date: 'YYYY년 M월 D일',
         monthDay: 'M월 D일',
         dateWithWeekday: 'M월 D일 dddd',
         month: 'YYYY년 M월',
+        shortMonth: 'YYYY년 M월',
     },
 };
 
@@ -42,7 +44,7 @@ export const createFormatters = (language) => {
         formatDateWithWeekday: (date) => applyPattern(date, patterns.dateWithWeekday),
         formatMonth: (month) => applyPattern(month, patterns.month),
         formatMonthName: (month) => applyPattern(month, 'MMMM'),
-        formatShortMonthName: (month) => applyPattern(month, 'MMM'),
+        formatShortMonth: (month) => applyPattern(month, patterns.shortMonth),
         formatDateRange: ({ startDate, endDate }) =>
             [...new Set([startDate, endDate])].map(formatMonthDay).join(' – '),
         formatDateTime: (instant) =>

@@ -1,9 +1,10 @@
 /** Usage: npm run screenshots -- [--group NAME]... [--variant ko-dark-360]... [--scenario PATTERN] */
 import { parseArgs } from 'node:util';
 
-import { isPortFree, requireChromium } from '@madang/dev/runner/prerequisites';
+import { startCheckoutSandbox } from '@madang/dev/checkout/startCheckoutSandbox';
+import { requireChromium } from '@madang/dev/runner/prerequisites';
 import { runCommand } from '@madang/dev/runner/runCommand';
-import { startBackend } from '@madang/dev/runner/startBackend';
+import { startEmulators } from '@madang/dev/runner/startEmulators';
 import { chromium } from '@playwright/test';
 
 import startServers from '../support/startServers.js';
@@ -18,12 +19,15 @@ const { values: options } = parseArgs({
     },
 });
 
-await runCommand(async ({ addService }) => {
-    const browser = await chromium.launch({ executablePath: requireChromium() });
+await runCommand(async ({ addService, stopSignal }) => {
+    // Playwright's own SIGINT handler would exit before the emulators have stopped.
+    const browser = await chromium.launch({
+        executablePath: requireChromium(),
+        handleSIGINT: false,
+    });
+    stopSignal.then(() => browser.close());
     await addService(() => browser.close());
-    if (await isPortFree('firestore')) {
-        await startBackend(addService);
-    }
+    await addService(startCheckoutSandbox());
     await addService(startServers());
 
     const variants = VARIANTS.filter(({ name }) => options.variant.includes(name));
@@ -33,6 +37,8 @@ await runCommand(async ({ addService }) => {
         const scenarios = Object.entries(group.scenarios).filter(([name]) =>
             name.match(options.scenario),
         );
+        // The emulator keeps the listeners of reloaded pages, which would slow the next group.
+        const stopEmulators = await startEmulators();
         await Promise.all(
             languages.map((language) =>
                 captureGroup(browser, {
@@ -43,7 +49,7 @@ await runCommand(async ({ addService }) => {
                     variants: variants.filter((variant) => variant.language === language),
                 }),
             ),
-        );
+        ).finally(stopEmulators);
     }
     console.log(`The contact sheets are in ${OUTPUT_DIRECTORY}`);
 });

@@ -78,6 +78,7 @@ export const captureGroup = async (
             await page.setViewportSize(viewport);
             await page.waitForTimeout(SETTLE_DELAY_MS);
             const png = await page.screenshot({
+                animations: 'disabled',
                 path: path.join(OUTPUT_DIRECTORY, name, `${scenarioName}.png`),
             });
             shots.push({ variantName: name, scenarioName, png });
