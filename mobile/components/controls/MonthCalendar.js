@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     day: {
         alignSelf: 'stretch',
         height: TOUCH_TARGET_SIZE,
-        marginHorizontal: 1,
+        margin: 1,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADII.control,

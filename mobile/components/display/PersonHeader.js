@@ -8,12 +8,14 @@ const PersonHeader = ({ name, details, trailing }) => (
     <Row gap="md">
         <NameBadge name={name} isLarge />
         <Stack gap={null} isFlexible>
-            <AppText role="heading" variant="title">
-                {name}
-            </AppText>
+            <Row isWrapping>
+                <AppText role="heading" variant="title">
+                    {name}
+                </AppText>
+                {trailing}
+            </Row>
             <HintText>{details}</HintText>
         </Stack>
-        {trailing}
     </Row>
 );
 

@@ -46,7 +46,7 @@ const InvoiceRow = ({ invoice, hasStudentName = true }) => {
               subtitle:
                   view === 'parent' || memo
                       ? `${describeInvoice(invoice, t)}\n${progressText}`
-                      : progressText,
+                      : joinDetails(invoice.program, progressText),
           }
         : { title: describeInvoice(invoice, t), subtitle: progressText };
 

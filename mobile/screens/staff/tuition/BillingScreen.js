@@ -82,6 +82,7 @@ const BillingLine = ({ line, billingMonth, onOpenSheet }) => {
         <ListRow
             {...nameProps}
             subtitle={joinDetails(
+                student.contacts[0]?.name,
                 t('tuition.dueOn', { date: getDueDate(billingMonth, plan.billingDay) }),
                 plan.discountKrw > 0 && plan.discountName,
             )}
