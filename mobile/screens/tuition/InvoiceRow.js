@@ -46,7 +46,7 @@ const InvoiceRow = ({ invoice, hasStudentName = true }) => {
               subtitle:
                   view === 'parent' || memo
                       ? `${describeInvoice(invoice, t)}\n${progressText}`
-                      : joinDetails(invoice.program, progressText),
+                      : joinDetails(...invoice.programs, progressText),
           }
         : { title: describeInvoice(invoice, t), subtitle: progressText };
 
