@@ -33,7 +33,8 @@ module.exports = {
             testMatch: ['<rootDir>/test/simulation/*.js'],
         },
     ],
-    maxWorkers: '75%',
+    // The emulator reruns every open listener on each write, so parallel suites slow each other.
+    maxWorkers: 1,
     workerIdleMemoryLimit: '1500MB',
     testTimeout: 120_000,
     // Firestore leaves a 45-second timer behind after terminate().

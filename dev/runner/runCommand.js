@@ -3,9 +3,9 @@ import { once } from 'node:events';
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 /**
- * Runs `main({ addService, stopSignal })`. `addService` awaits a service's stop function, and
- * `stopSignal` resolves on Ctrl-C. When `main` ends, the services stop in reverse order. An error
- * is printed as one line and sets the exit code.
+ * Runs `main({ addService, stopServices, stopSignal })`. `addService` awaits a service's stop
+ * function, and `stopSignal` resolves on Ctrl-C. `stopServices` stops the services in reverse
+ * order, and also runs when `main` ends. An error is printed as one line and sets the exit code.
  */
 export const runCommand = async (main) => {
     const stopFunctions = [];
@@ -16,15 +16,18 @@ export const runCommand = async (main) => {
         stopFunctions.unshift(await startup);
         interruption.signal.throwIfAborted();
     };
+    const stopServices = async () => {
+        for (const stopService of stopFunctions.splice(0)) {
+            await stopService();
+        }
+    };
 
     try {
-        await main({ addService, stopSignal });
+        await main({ addService, stopServices, stopSignal });
     } catch (error) {
         console.error(error.shortMessage ?? error.message);
         process.exitCode = 1;
     }
-    for (const stopService of stopFunctions) {
-        await stopService();
-    }
+    await stopServices();
     process.exit();
 };

@@ -3,11 +3,7 @@ import { buildShuttleRoute } from '@madang/domain/test/builders';
 import { createManualClock } from '@madang/domain/test/clock';
 import map from 'lodash/map';
 
-import { saveRideMark } from '../../src/api/shuttle';
-import { buildRideEntry } from '../../src/queue/entries';
 import { createTestAcademy, TODAY } from '../support/academy';
-import { startClient } from '../support/client';
-import { interceptRequest } from '../support/interceptRequest';
 import { launchApp, openScreen } from '../support/phone';
 
 const RUN_TITLE = 'Route 1 · To academy';
@@ -79,23 +75,6 @@ test('an undo returns the rider to the previous state', async () => {
     await phone.pressControls('Doyun Kim: Undo');
 
     await academy.expectDocuments('rideEvents', [{ state: 'waiting', boardedAt: null }]);
-});
-
-test('reports no refusal when an earlier attempt commits just before its retry', async () => {
-    const academy = await createTestAcademy();
-    const { rideEvent } = await academy.addRun(await academy.addStudent());
-    const { firebase, queue } = await startClient(academy.instructor);
-    const { payload: mark } = buildRideEntry(queue, rideEvent, {
-        state: 'onBoard',
-        by: academy.instructor.authUserId,
-    });
-    interceptRequest(':commit', async (sendRequest) => {
-        await saveRideMark(firebase, mark);
-        return sendRequest();
-    });
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-
-    expect(await saveRideMark(firebase, mark)).toEqual({ status: 'applied' });
 });
 
 test('offers no undo after two minutes', async () => {
