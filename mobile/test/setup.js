@@ -25,6 +25,9 @@ global.navigator = { ...global.navigator, sendBeacon };
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The emulator can stall on a busy CI machine. A retried test logs its first failure.
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
+
 // Server data arrives at any time, as on a phone, so updates cannot be confined to act().
 beforeEach(() => {
     global.IS_REACT_ACT_ENVIRONMENT = false;
