@@ -28,6 +28,8 @@ export default defineConfig({
         mainFields: ['browser', 'module', 'main'],
     },
     optimizeDeps: {
+        // Vite's scan misses the import that `jsxInJsFiles` adds, and would reload the first page.
+        include: ['react/jsx-runtime'],
         rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } },
     },
 });
