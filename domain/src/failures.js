@@ -19,11 +19,12 @@ const ERROR_CODES_BY_SDK_CODE = {
     unavailable: 'offline',
 };
 
-/**
- * Converts an SDK `error` to a failure: `{ errorCode, ...values }`. Clients display the message
- * `errors.<errorCode>`, interpolated with the values.
- */
+/** Converts an SDK `error` to a failure: `{ errorCode, ...values }`. */
 export const toFailure = (error) =>
     error.details?.errorCode
         ? error.details
         : { errorCode: ERROR_CODES_BY_SDK_CODE[error.code] ?? 'unexpected' };
+
+/** Returns the message `errors.<errorCode>` of the translator `t`, filled with the failure's values. */
+export const describeFailure = (t, { errorCode, ...values }) =>
+    t([`errors.${errorCode}`, 'errors.unexpected'], { replace: values });

@@ -7,6 +7,7 @@ export { default as FilterChips } from './controls/FilterChips';
 export { default as FilterMenu } from './controls/FilterMenu';
 export { default as IconAction } from './controls/IconAction';
 export { default as MonthCalendar } from './controls/MonthCalendar';
+export { default as MonthPager } from './controls/MonthPager';
 export { default as PeriodPager } from './controls/PeriodPager';
 export { default as SearchField } from './controls/SearchField';
 export { default as Touchable } from './controls/Touchable';

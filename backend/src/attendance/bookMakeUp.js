@@ -6,6 +6,7 @@ import { getToday } from '@madang/domain/dates';
 import { STAFF_ROLES } from '@madang/domain/members/roles';
 import { HttpsError } from 'firebase-functions/https';
 
+import { readCancellationsFrom } from '../classes/cancellations.js';
 import { readEnrolledStudents } from '../classes/seats.js';
 import { defineCallable } from '../core/defineCallable.js';
 import {
@@ -16,9 +17,6 @@ import {
 import { runAcademyTransaction } from '../core/transactions.js';
 import { assertStudentActive } from '../students/assertStudentActive.js';
 import { notifyMakeUp } from './notifyMakeUp.js';
-
-const readCancellationsFrom = (scope, date) =>
-    readAcademyCollection(scope, 'classCancellations', ['endDate', '>=', date]);
 
 /** Returns the student's row in the class on `date` as the roster shows it, or undefined. */
 const findRosterRow = async (scope, student, { classId, date }) => {

@@ -4,6 +4,7 @@ import { getToday, getWeekday } from '@madang/domain/dates';
 import { STAFF_ROLES } from '@madang/domain/members/roles';
 import differenceBy from 'lodash/differenceBy.js';
 
+import { readCancellationsFrom } from '../classes/cancellations.js';
 import { createMissingDocuments } from '../core/bulkWrites.js';
 import { defineCallable } from '../core/defineCallable.js';
 import { readAcademyCollection } from '../core/documents.js';
@@ -20,7 +21,7 @@ export const generateAttendanceRows = defineCallable({
         const [classSessions, students, cancellations, storedRows] = await Promise.all([
             readAcademyCollection(scope, 'classSessions', ['weekday', '==', getWeekday(date)]),
             readActiveStudents(scope),
-            readAcademyCollection(scope, 'classCancellations', ['endDate', '>=', date]),
+            readCancellationsFrom(scope, date),
             readAcademyCollection(scope, 'attendance', ['date', '==', date]),
         ]);
 

@@ -1,11 +1,15 @@
 import { isOperator } from '@madang/domain/members/roles';
 
 import { createPermissionError } from '../core/defineCallable.js';
-import { requireAcademyDocument } from '../core/documents.js';
+import { readAcademyCollection, requireAcademyDocument } from '../core/documents.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { readActiveStudents } from '../students/queries.js';
 import { assertCanManageClass } from './assertions.js';
 import { readBookedStudents, readEnrolledStudents } from './seats.js';
+
+/** Returns the cancellations that end on or after `date`. */
+export const readCancellationsFrom = (scope, date) =>
+    readAcademyCollection(scope, 'classCancellations', ['endDate', '>=', date]);
 
 /** Only an operator closes the academy. An instructor cancels their own classes. */
 export const assertCanCancel = async (scope, classId) => {

@@ -4,7 +4,7 @@ import { getCurrentInstant, MINUTE_MS } from '@madang/domain/dates';
 import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-export const RATE_LIMIT_WINDOW_MS = 10 * MINUTE_MS;
+const RATE_LIMIT_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Google's front end appends the client's address. Earlier entries are set by the client. */
 const getClientAddress = ({ headers }) =>

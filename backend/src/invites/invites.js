@@ -4,7 +4,7 @@ import { generateId } from '@madang/domain/ids';
 import { INVITE_VALIDITY_DAYS } from '@madang/domain/invites/validity';
 
 import { generateCode } from '../core/codes.js';
-import { queryAcademyDocuments, readDocuments } from '../core/documents.js';
+import { readAcademyCollection } from '../core/documents.js';
 
 /** Returns a new invite document from the caller. */
 export const buildInvite = (
@@ -25,11 +25,8 @@ export const buildInvite = (
 });
 
 /** Returns the academy's invites with the status `open`, expired ones included. */
-export const readOpenInvites = ({ db, transaction, academyId }) =>
-    readDocuments(
-        queryAcademyDocuments(db, 'invites', academyId).where('status', '==', 'open'),
-        transaction,
-    );
+export const readOpenInvites = (scope) =>
+    readAcademyCollection(scope, 'invites', ['status', '==', 'open']);
 
 export const writeInviteRevocations = ({ db, transaction }, invites) => {
     for (const invite of invites) {

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { toMinuteOfDay } from '../dates.js';
 
-export const MAX_START_DIFFERENCE_MINUTES = 60;
+const MAX_START_DIFFERENCE_MINUTES = 60;
 
 /** Returns Infinity when no slot is on the class's weekday. */
 const getStartDifference = (classSession, preferredSlots) =>

@@ -17,7 +17,7 @@ import {
 } from '../fields.js';
 import { GENDERS, MAX_STUDENT_CLASS_COUNT } from '../students/student.js';
 
-export const MAX_ADDRESS_LENGTH = 200;
+const MAX_ADDRESS_LENGTH = 200;
 
 const APPLICANT_AGE_LIMIT_YEARS = 19;
 const MAX_PREFERRED_SLOT_COUNT = 14;

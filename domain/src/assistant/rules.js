@@ -18,10 +18,10 @@ import { getErasureDate } from '../privacy/retention.js';
 import { findNewestRide } from '../shuttle/rides.js';
 import { countOverdueDays } from '../tuition/invoices.js';
 
-export const ARRIVAL_GRACE_MINUTES = 10;
-export const MAX_RIDE_MINUTES = 60;
-export const OVERDUE_THRESHOLD_DAYS = 7;
-export const UNANSWERED_THRESHOLD_DAYS = 2;
+const ARRIVAL_GRACE_MINUTES = 10;
+const MAX_RIDE_MINUTES = 60;
+const OVERDUE_THRESHOLD_DAYS = 7;
+const UNANSWERED_THRESHOLD_DAYS = 2;
 
 const countMinutesSince = (instant, nowMs) => (nowMs - Date.parse(instant)) / MINUTE_MS;
 
@@ -59,7 +59,7 @@ const buildRowItem = (type, row, nowMs, values) => ({
 });
 
 /** A child who is marked absent or excused, yet was dropped off, is missing too. */
-export const findMissingAfterDropOff = (facts) =>
+const findMissingAfterDropOff = (facts) =>
     listOverdueRows(facts).flatMap((row) => {
         const dropOff = findDropOff(facts.rideEvents, row);
         return dropOff
@@ -72,7 +72,7 @@ export const findMissingAfterDropOff = (facts) =>
     });
 
 /** A class's attendance is being taken while the class is running and a child has entered it. */
-export const findMissingArrivals = (facts) => {
+const findMissingArrivals = (facts) => {
     const { rosterRows, rideEvents, nowMs } = facts;
     const startedClassIds = new Set(rosterRows.filter(hasEntered).map(({ classId }) => classId));
     return listOverdueRows(facts)
@@ -83,7 +83,7 @@ export const findMissingArrivals = (facts) => {
         .map((row) => buildRowItem('notArrived', row, nowMs));
 };
 
-export const findLongRides = ({ rideEvents, nowMs }) =>
+const findLongRides = ({ rideEvents, nowMs }) =>
     rideEvents
         .filter(
             ({ state, boardedAt }) =>
@@ -97,7 +97,7 @@ export const findLongRides = ({ rideEvents, nowMs }) =>
         }));
 
 /** The daily job stores the patterns. Those of students who have since withdrawn are dropped. */
-export const findAbsentees = ({ absencePatterns, students }) =>
+const findAbsentees = ({ absencePatterns, students }) =>
     absencePatterns.flatMap(({ type, studentId, absenceCount, classCount, lastAbsenceDate }) => {
         const student = students.find(({ id }) => id === studentId);
         return student
@@ -112,7 +112,7 @@ export const findAbsentees = ({ absencePatterns, students }) =>
             : [];
     });
 
-export const findOverdueInvoices = ({ openInvoices, nowMs }) => {
+const findOverdueInvoices = ({ openInvoices, nowMs }) => {
     const today = toKoreaDate(toInstant(nowMs));
     return sortBy(openInvoices, 'dueDate')
         .filter((invoice) => countOverdueDays(invoice, today) >= OVERDUE_THRESHOLD_DAYS)
@@ -128,7 +128,7 @@ export const findOverdueInvoices = ({ openInvoices, nowMs }) => {
         }));
 };
 
-export const findUnansweredApplications = ({ pendingApplications, nowMs }) => {
+const findUnansweredApplications = ({ pendingApplications, nowMs }) => {
     const countWaitingDays = ({ createdAt }) =>
         Math.floor((nowMs - Date.parse(createdAt)) / DAY_MS);
     return pendingApplications
@@ -145,7 +145,7 @@ export const findUnansweredApplications = ({ pendingApplications, nowMs }) => {
         }));
 };
 
-export const findDueRefunds = ({ refundInvoices }) =>
+const findDueRefunds = ({ refundInvoices }) =>
     refundInvoices
         .filter(({ refundDueKrw }) => refundDueKrw > 0)
         .map(({ id, refundDueKrw }) => ({
@@ -155,7 +155,7 @@ export const findDueRefunds = ({ refundInvoices }) =>
             values: { amountKrw: refundDueKrw },
         }));
 
-export const findDeletionRequests = ({ membersAwaitingDeletion }) =>
+const findDeletionRequests = ({ membersAwaitingDeletion }) =>
     membersAwaitingDeletion
         .filter(({ deletionRequestedAt }) => deletionRequestedAt !== null)
         .map(({ id, name, deletionRequestedAt }) => ({

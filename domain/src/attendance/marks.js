@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../dates.js';
 
-export const INSTRUCTOR_EDIT_WINDOW_DAYS = 7;
+const INSTRUCTOR_EDIT_WINDOW_DAYS = 7;
 
 /** Guardians are notified of a row once it has been unchanged for this long. */
 export const NOTIFICATION_DELAY_MS = 20_000;

@@ -23,7 +23,7 @@ export const listExpectedRows = ({ date, classSessions, students, cancellations 
 };
 
 /** Returns the guardian's report that `studentId` is absent on `date`. */
-export const findAbsenceReport = (absenceReports, studentId, date) =>
+const findAbsenceReport = (absenceReports, studentId, date) =>
     absenceReports.find(
         (report) =>
             report.kind === 'absent' &&

@@ -15,8 +15,8 @@ import {
     weekdaySchema,
 } from '../fields.js';
 
-export const MIN_CAPACITY = 1;
-export const MAX_CAPACITY = 100;
+const MIN_CAPACITY = 1;
+const MAX_CAPACITY = 100;
 
 const MAX_CLASSES_PER_CALL = 100;
 

@@ -12,7 +12,7 @@ const emailSchema = z
     .max(MAX_EMAIL_LENGTH, 'invalidEmail')
     .pipe(z.email('invalidEmail'));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
     .string()
     .min(MIN_PASSWORD_LENGTH, 'weakPassword')
     .max(MAX_PASSWORD_LENGTH, 'tooLong');

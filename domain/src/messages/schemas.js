@@ -14,8 +14,8 @@ import {
 export const ABSENCE_KINDS = ['absent', 'notRiding'];
 export const AUDIENCES = ['academy', 'program', 'class'];
 
-export const MAX_TITLE_LENGTH = 60;
-export const MAX_ANNOUNCEMENT_LENGTH = 2000;
+const MAX_TITLE_LENGTH = 60;
+const MAX_ANNOUNCEMENT_LENGTH = 2000;
 
 const MAX_REPORTED_STUDENT_COUNT = 10;
 

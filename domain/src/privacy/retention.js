@@ -1,6 +1,6 @@
 import { addDays, toKoreaDate } from '../dates.js';
 
-/** Inside the specification's 30 days, and the 10 that Korean privacy law allows for an answer. */
+/** Within the 10 days that Korean privacy law allows for an answer. */
 export const ERASURE_DELAY_DAYS = 7;
 
 /** Also applies to announcements, whose read counts come from their notifications. */

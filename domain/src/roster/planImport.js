@@ -1,9 +1,8 @@
 import compact from 'lodash/compact.js';
-import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
 
-import { getSeatClassIds } from '../students/enrollments.js';
+import { countEnrolledStudents } from '../students/enrollments.js';
 import {
     createClassLookup,
     createStopLookup,
@@ -29,11 +28,7 @@ export const toContact = ({ parentName, parentPhone }) => ({
 
 /** Returns a Map from each class to its counters, which `planImport` advances row by row. */
 const countSeats = ({ students, classSessions, today }) => {
-    const enrolledCounts = countBy(
-        students
-            .filter(({ status }) => status === 'active')
-            .flatMap(({ enrollments }) => getSeatClassIds(enrollments, today)),
-    );
+    const enrolledCounts = countEnrolledStudents(students, today);
     return new Map(
         classSessions.map((classSession) => [
             classSession,

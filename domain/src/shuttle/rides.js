@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../dates.js';
 export const DIRECTIONS = ['toAcademy', 'toHome'];
 
 /** Also stated in firestore.rules. */
-export const UNDO_WINDOW_MS = 2 * MINUTE_MS;
+const UNDO_WINDOW_MS = 2 * MINUTE_MS;
 
 const FORWARD_STATES = { waiting: ['onBoard', 'absent'], onBoard: ['droppedOff'] };
 

@@ -1,3 +1,5 @@
+import countBy from 'lodash/countBy.js';
+
 import { addDays, isDateInRange } from '../dates.js';
 
 /** Returns the classes in which `enrollments` hold a seat on `date` or later. */
@@ -13,6 +15,14 @@ export const listEnrolledStudents = (students, classId, date) =>
     students.filter(
         ({ status, enrollments }) =>
             status === 'active' && getSeatClassIds(enrollments, date).includes(classId),
+    );
+
+/** Returns the number of active `students` who hold a seat on `date` or later, by class id. */
+export const countEnrolledStudents = (students, date) =>
+    countBy(
+        students
+            .filter(({ status }) => status === 'active')
+            .flatMap(({ enrollments }) => getSeatClassIds(enrollments, date)),
     );
 
 export const isEnrolledOnDate = (student, classId, date) =>

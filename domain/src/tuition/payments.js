@@ -5,7 +5,7 @@
 import { MINUTE_MS } from '../dates.js';
 import { isInvoiceOpen, isInvoicePayable } from './invoices.js';
 
-export const CONFIRMATION_TIMEOUT_MS = 30 * MINUTE_MS;
+const CONFIRMATION_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export const isConfirmationOverdue = (invoice, nowMs) =>
     invoice.status === 'pending' &&

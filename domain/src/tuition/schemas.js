@@ -13,8 +13,8 @@ import {
 } from '../fields.js';
 import { MANUAL_PAYMENT_METHODS } from './invoices.js';
 
-export const MAX_AMOUNT_KRW = 10_000_000;
-export const MAX_MEMO_LENGTH = 100;
+const MAX_AMOUNT_KRW = 10_000_000;
+const MAX_MEMO_LENGTH = 100;
 
 const MAX_CHARGES_PER_CALL = 5000;
 const MAX_PAYMENT_REF_LENGTH = 200;

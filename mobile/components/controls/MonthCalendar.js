@@ -1,4 +1,4 @@
-import { addMonths, WEEKDAYS } from '@madang/domain/dates';
+import { WEEKDAYS } from '@madang/domain/dates';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
@@ -7,7 +7,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE, useColors } from '../../src/theme';
 import AppText from '../display/AppText';
 import Icon from '../display/Icon';
 import Card from '../layout/Card';
-import PeriodPager from './PeriodPager';
+import MonthPager from './MonthPager';
 import Touchable from './Touchable';
 
 const MONDAY = 1;
@@ -59,32 +59,25 @@ const CalendarDay = ({ date, state, marking = {}, onPress }) => {
 };
 
 /** `markings` maps a date to `{ fill, color, icon, label }`, whose colors are token names. */
-const MonthCalendar = ({ month, onMonthChange, markings, minDate, maxDate, onDatePress }) => {
-    const { formatMonth } = useText();
-    return (
-        <Card>
-            <PeriodPager
-                unit="month"
-                label={formatMonth(month)}
-                onStep={(step) => onMonthChange(addMonths(month, step))}
-            />
-            <Calendar
-                key={month}
-                initialDate={`${month}-01`}
-                firstDay={MONDAY}
-                hideExtraDays
-                minDate={minDate}
-                maxDate={maxDate}
-                markedDates={markings}
-                customHeader={WeekdayHeader}
-                dayComponent={CalendarDay}
-                onDayPress={({ dateString }) => onDatePress(dateString)}
-                theme={CALENDAR_THEME}
-                style={styles.calendar}
-            />
-        </Card>
-    );
-};
+const MonthCalendar = ({ month, onMonthChange, markings, minDate, maxDate, onDatePress }) => (
+    <Card>
+        <MonthPager month={month} onChange={onMonthChange} />
+        <Calendar
+            key={month}
+            initialDate={`${month}-01`}
+            firstDay={MONDAY}
+            hideExtraDays
+            minDate={minDate}
+            maxDate={maxDate}
+            markedDates={markings}
+            customHeader={WeekdayHeader}
+            dayComponent={CalendarDay}
+            onDayPress={({ dateString }) => onDatePress(dateString)}
+            theme={CALENDAR_THEME}
+            style={styles.calendar}
+        />
+    </Card>
+);
 
 const styles = StyleSheet.create({
     calendar: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },

@@ -2,7 +2,7 @@ import { Button, Row } from '../../components';
 import { signOutUser } from '../../src/api/auth';
 import { usePendingJoin } from '../../src/hooks/useApplicant';
 import { useAccount, useRuntime } from '../../src/hooks/useRuntime';
-import { useOpenWebPage } from '../../src/hooks/useShare';
+import { useOpenWebPage } from '../../src/hooks/useOpenWebPage';
 import { useText } from '../../src/hooks/useText';
 import DeletionNotice from '../settings/DeletionNotice';
 import WelcomeLayout from './WelcomeLayout';

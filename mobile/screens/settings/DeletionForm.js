@@ -19,7 +19,7 @@ import { queryOwnChildren } from '../../src/api/students';
 import { useMembership } from '../../src/hooks/useMembership';
 import { useAccount } from '../../src/hooks/useRuntime';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
-import { useOpenWebPage } from '../../src/hooks/useShare';
+import { useOpenWebPage } from '../../src/hooks/useOpenWebPage';
 import { useSubscription } from '../../src/hooks/useSubscription';
 import { useText } from '../../src/hooks/useText';
 

@@ -1,6 +1,5 @@
 import { sortByWeeklyOrder } from '@madang/domain/classes/timetable';
-import { getSeatClassIds } from '@madang/domain/students/enrollments';
-import countBy from 'lodash/countBy';
+import { countEnrolledStudents } from '@madang/domain/students/enrollments';
 import { useCallback } from 'react';
 
 import { queryClassSessions } from '../api/classes';
@@ -24,9 +23,7 @@ export const useClasses = (otherQueries) => {
 
     const addEnrolledCounts = useCallback(
         ({ classSessions, students }) => {
-            const counts = countBy(
-                students.flatMap(({ enrollments }) => getSeatClassIds(enrollments, today)),
-            );
+            const counts = countEnrolledStudents(students, today);
             return {
                 classSessions: sortByWeeklyOrder(classSessions).map((classSession) => ({
                     ...classSession,

@@ -1,3 +1,4 @@
+import { describeFailure } from '@madang/domain/failures';
 import { createFormatters } from '@madang/domain/formatters';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,7 @@ export const useText = () => {
             ...createFormatters(language),
             t,
             language,
-            describeFailure: ({ errorCode, ...values }) =>
-                t([`errors.${errorCode}`, 'errors.unexpected'], { replace: values }),
+            describeFailure: (failure) => describeFailure(t, failure),
         }),
         [t, language],
     );

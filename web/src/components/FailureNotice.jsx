@@ -1,6 +1,6 @@
+import { describeFailure } from '@madang/domain/failures';
 import { useTranslation } from 'react-i18next';
 
-import { describeFailure } from '../i18n/describeFailure.js';
 import Notice from './Notice.jsx';
 
 const FailureNotice = ({ failure }) => {

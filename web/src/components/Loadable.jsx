@@ -1,9 +1,9 @@
+import { describeFailure } from '@madang/domain/failures';
 import { Button } from '@mantine/core';
 import { useNetwork } from '@mantine/hooks';
 import { mdiCloudAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
-import { describeFailure } from '../i18n/describeFailure.js';
 import ListSkeleton from './ListSkeleton.jsx';
 import StatusMessage from './StatusMessage.jsx';
 

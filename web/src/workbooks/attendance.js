@@ -1,5 +1,5 @@
 import { buildRoster } from '@madang/domain/attendance/roster';
-import { countAttendance } from '@madang/domain/attendance/states';
+import { countAttendance, MARKED_STATES } from '@madang/domain/attendance/states';
 import { getWeekday, listDates } from '@madang/domain/dates';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
@@ -7,7 +7,6 @@ import sortBy from 'lodash/sortBy.js';
 import { buildSheet, defineColumns } from './workbook.js';
 
 const GRID_COLUMN_WIDTH = 9;
-const COUNTED_STATES = ['present', 'late', 'absent', 'excused'];
 
 /** One row for each student and class title, one column for each date of `period`. */
 export const buildAttendanceSheets = (documents, { t, period, today }) => {
@@ -40,7 +39,7 @@ export const buildAttendanceSheets = (documents, { t, period, today }) => {
             getValue: ({ rowsByDate }) =>
                 rowsByDate[date]?.map(({ state }) => formatState(state)).join(', '),
         })),
-        ...COUNTED_STATES.map((state) => ({
+        ...MARKED_STATES.map((state) => ({
             header: formatState(state),
             width: GRID_COLUMN_WIDTH,
             getValue: ({ counts }) => counts[state],

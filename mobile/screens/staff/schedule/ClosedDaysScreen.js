@@ -1,53 +1,25 @@
 import { listUpcomingHolidays } from '@madang/domain/classes/holidays';
 import { findCancellation } from '@madang/domain/classes/occurrences';
-import { cancellationFormSchema } from '@madang/domain/classes/schemas';
 import { useState } from 'react';
 
 import {
     Button,
-    DateRangeFields,
-    FormSheet,
     LiveContent,
     MenuRow,
     RowGroup,
     Screen,
     ScrollBody,
     Section,
-    TextField,
 } from '../../../components';
-import { createCancellation, queryCancellationsFrom } from '../../../src/api/classes';
-import { useDraftId } from '../../../src/hooks/useDraft';
+import { queryCancellationsFrom } from '../../../src/api/classes';
 import { useMembership } from '../../../src/hooks/useMembership';
-import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useSubscription } from '../../../src/hooks/useSubscription';
 import { useText } from '../../../src/hooks/useText';
 import { useToday } from '../../../src/hooks/useTime';
 import CancellationList from './CancellationList';
+import ClosureSheet from './ClosureSheet';
 
 const OFFERED_HOLIDAY_COUNT = 6;
-
-const ClosureSheet = ({ defaultValues, onClose }) => {
-    const { t } = useText();
-    const { academyId } = useMembership();
-    const id = useDraftId();
-    const form = useSchemaForm(cancellationFormSchema, defaultValues);
-
-    return (
-        <FormSheet
-            title={t('closures.add')}
-            message={t('closures.addHint')}
-            form={form}
-            perform={createCancellation}
-            buildInput={(values) => ({ academyId, cancellation: { ...values, id, classId: null } })}
-            submitLabel={t('closures.closeAndTell')}
-            successMessage={t('closures.familiesTold')}
-            onClose={onClose}
-        >
-            <DateRangeFields form={form} minDate={useToday()} />
-            <TextField control={form.control} name="reason" label={t('fields.reason')} />
-        </FormSheet>
-    );
-};
 
 const ClosedDaysScreen = () => {
     const { t, formatDateRange } = useText();

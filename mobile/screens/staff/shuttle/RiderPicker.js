@@ -43,7 +43,7 @@ const RiderGroup = ({
                         title={name}
                         subtitle={
                             getExclusionReason(id)
-                                ? t(`shuttle.obstacles.${getExclusionReason(id)}`)
+                                ? t(`shuttle.exclusionReasons.${getExclusionReason(id)}`)
                                 : stopLabel
                         }
                         subtitleColor={getExclusionReason(id) ? 'warning' : undefined}

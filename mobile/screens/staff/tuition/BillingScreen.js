@@ -1,9 +1,6 @@
 import { MINUTE_MS } from '@madang/domain/dates';
-import { joinDetails } from '@madang/domain/formatters';
 import { filterStudents } from '@madang/domain/students/search';
-import { getDueDate } from '@madang/domain/tuition/billing';
 import { previewBilling } from '@madang/domain/tuition/billingPreview';
-import { chargeSchema } from '@madang/domain/tuition/schemas';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
@@ -12,92 +9,29 @@ import { useState } from 'react';
 
 import {
     ActionBar,
-    AmountField,
-    AppText,
-    Button,
     CardList,
     FilterChips,
     Footer,
     HeroCard,
-    Icon,
-    ListRow,
     LiveContent,
-    NameBadge,
-    Row,
     Screen,
     Section,
-    Sheet,
     StateMessage,
 } from '../../../components';
 import { billMonth, queryMonthInvoices, queryTuitionPlans } from '../../../src/api/tuition';
 import { useAction } from '../../../src/hooks/useAction';
 import { useClasses } from '../../../src/hooks/useClasses';
 import { useMembership } from '../../../src/hooks/useMembership';
-import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useSheet } from '../../../src/hooks/useSheet';
 import { useText } from '../../../src/hooks/useText';
 import { useToday } from '../../../src/hooks/useTime';
 import { useToastMessage } from '../../../src/hooks/useToastMessage';
 import { toTextOption } from '../../options';
+import AmountSheet from './AmountSheet';
+import BillingLine from './BillingLine';
 import TuitionPlanSheet from './TuitionPlanSheet';
 
 const BILLING_TIMEOUT_MS = MINUTE_MS;
-
-const amountFormSchema = chargeSchema.pick({ amountKrw: true });
-
-const AmountSheet = ({ line, onChange, onClose }) => {
-    const { t } = useText();
-    const form = useSchemaForm(amountFormSchema, { amountKrw: String(line.amountKrw) });
-    const submitForm = form.handleSubmit(({ amountKrw }) => {
-        onChange(amountKrw);
-        onClose();
-    });
-    return (
-        <Sheet
-            title={line.student.name}
-            message={t('billing.changeAmountHint')}
-            onClose={onClose}
-            footer={<Button label={t('common.done')} onPress={submitForm} />}
-        >
-            <AmountField control={form.control} name="amountKrw" label={t('tuition.amount')} />
-        </Sheet>
-    );
-};
-
-const BillingLine = ({ line, billingMonth, onOpenSheet }) => {
-    const { t, formatKrw } = useText();
-    const { student, plan, skipReason, amountKrw } = line;
-    const nameProps = { leading: <NameBadge name={student.name} />, title: student.name };
-
-    if (skipReason) {
-        return (
-            <ListRow
-                {...nameProps}
-                subtitle={t(`billing.skipReasons.${skipReason}`)}
-                onPress={skipReason === 'noPlan' ? () => onOpenSheet('plan', line) : undefined}
-            />
-        );
-    }
-    return (
-        <ListRow
-            {...nameProps}
-            subtitle={joinDetails(
-                student.contacts[0]?.name,
-                t('tuition.dueOn', { date: getDueDate(billingMonth, plan.billingDay) }),
-                plan.discountKrw > 0 && plan.discountName,
-            )}
-            trailing={
-                <Row gap="xs">
-                    <AppText variant="bodyBold" isCompact>
-                        {formatKrw(amountKrw)}
-                    </AppText>
-                    <Icon name="pencil-outline" size={16} color="onSurfaceVariant" />
-                </Row>
-            }
-            onPress={() => onOpenSheet('amount', line)}
-        />
-    );
-};
 
 const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
     const { t, formatKrw } = useText();

@@ -10,7 +10,7 @@ import {
     Card,
     HintText,
     LiveContent,
-    PeriodPager,
+    MonthPager,
     Row,
     SegmentBar,
     Stack,
@@ -100,7 +100,6 @@ const Totals = ({ totals: { collectedKrw, outstandingKrw, overdueKrw }, history 
 
 /** The month's totals. They are read again whenever the live `invoices` change in a way that affects them. */
 const MonthSummary = ({ month, onMonthChange, invoices }) => {
-    const { formatMonth } = useText();
     const { academyId } = useMembership();
     const styles = useStyles(createStyles);
     const revision = [
@@ -121,11 +120,7 @@ const MonthSummary = ({ month, onMonthChange, invoices }) => {
 
     return (
         <Card>
-            <PeriodPager
-                unit="month"
-                label={formatMonth(month)}
-                onStep={(step) => onMonthChange(addMonths(month, step))}
-            />
+            <MonthPager month={month} onChange={onMonthChange} />
             <LiveContent
                 subscription={subscription}
                 placeholder={<View style={styles.placeholder} />}

@@ -1,3 +1,4 @@
+import { describeFailure } from '@madang/domain/failures';
 import { Button } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
 import { useCallback } from 'react';
@@ -10,7 +11,6 @@ import Page from '../../components/Page.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useApi } from '../../hooks/useApi.js';
 import { useRequest } from '../../hooks/useSubscription.js';
-import { describeFailure } from '../../i18n/describeFailure.js';
 import { getAppUrl } from '../../links.js';
 import ApplicationForm from './ApplicationForm.jsx';
 

@@ -1,3 +1,4 @@
+import { describeFailure } from '@madang/domain/failures';
 import { formatPhone, joinDetails } from '@madang/domain/formatters';
 import { getFamilyKey } from '@madang/domain/roster/families';
 import { Badge, Box, Button, Flex, Group, Stack, Text } from '@mantine/core';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 
 import RowList from '../../components/RowList.jsx';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { describeFailure } from '../../i18n/describeFailure.js';
 
 const PAGE_SIZE = 25;
 

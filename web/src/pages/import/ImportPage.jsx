@@ -1,3 +1,4 @@
+import { describeFailure } from '@madang/domain/failures';
 import filter from 'lodash/filter.js';
 import map from 'lodash/map.js';
 import { useState } from 'react';
@@ -8,7 +9,6 @@ import Page from '../../components/Page.jsx';
 import { useAcademy } from '../../hooks/useAcademy.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useApi } from '../../hooks/useApi.js';
-import { describeFailure } from '../../i18n/describeFailure.js';
 import { importRoster } from '../../roster/importRoster.js';
 import ProgressStep from './ProgressStep.jsx';
 import ResultStep from './ResultStep.jsx';
