@@ -4,7 +4,7 @@ import { generateId } from '@madang/domain/ids';
 import { INVITE_VALIDITY_DAYS } from '@madang/domain/invites/validity';
 
 import { generateCode } from '../core/codes.js';
-import { readAcademyCollection } from '../core/documents.js';
+import { readAcademyCollection, readDocuments } from '../core/documents.js';
 
 /** Returns a new invite document from the caller. */
 export const buildInvite = (
@@ -23,6 +23,12 @@ export const buildInvite = (
     expiresAt: toInstant(clock.now() + INVITE_VALIDITY_DAYS * DAY_MS),
     redeemedBy: null,
 });
+
+export const findInviteByCode = async (db, inviteCode) => {
+    const query = db.collection('invites').where('inviteCode', '==', inviteCode).limit(1);
+    const [invite] = await readDocuments(query);
+    return invite;
+};
 
 /** Returns the academy's invites with the status `open`, expired ones included. */
 export const readOpenInvites = (scope) =>

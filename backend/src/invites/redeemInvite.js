@@ -8,13 +8,13 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { writeAuditLog } from '../core/auditLog.js';
 import { defineCallable, SIGNED_IN } from '../core/defineCallable.js';
-import { findAcademyDocuments, readDocuments, requireAcademyDocument } from '../core/documents.js';
+import { findAcademyDocuments, requireAcademyDocument } from '../core/documents.js';
 import { runAcademyTransaction } from '../core/transactions.js';
+import { findInviteByCode } from './invites.js';
 import { notifyGuardianJoined } from './notifyGuardianJoined.js';
 
 const requireInviteByCode = async (db, inviteCode) => {
-    const query = db.collection('invites').where('inviteCode', '==', inviteCode).limit(1);
-    const [invite] = await readDocuments(query);
+    const invite = await findInviteByCode(db, inviteCode);
     if (!invite) {
         throw new HttpsError('not-found', 'No invite has the given inviteCode', {
             errorCode: 'unknownInviteCode',

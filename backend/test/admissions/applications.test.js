@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { getCurrentInstant } from '@madang/domain/dates';
+import { DAY_MS, getCurrentInstant } from '@madang/domain/dates';
 import { generateId } from '@madang/domain/ids';
 import { buildApplicationForm, buildShuttleRoute } from '@madang/domain/test/builders';
 import countBy from 'lodash/countBy.js';
@@ -138,6 +138,45 @@ test('shows an approval and its invite to the holder of the statusToken', async 
     const status = await readDocument('applicationStatuses', statusToken);
     assertFields(invite, { inviteCode, role: 'parent', studentIds: [studentId] });
     assertFields(status, { status: 'approved', inviteCode });
+});
+
+const approveNewApplication = async () => {
+    const { id, statusToken } = await submitApplication();
+    await approveApplication(id);
+    const [invite] = await academy.listDocuments('invites');
+    const readStatusCode = async () =>
+        (await readDocument('applicationStatuses', statusToken)).inviteCode;
+    return { invite, readStatusCode };
+};
+
+test('removes the code of a revoked invite from the status', async () => {
+    const { invite, readStatusCode } = await approveNewApplication();
+    await academy.callAsOperator('revokeInvite', { inviteId: invite.id });
+
+    await academy.deliverChange('syncStatusInvite', {
+        before: invite,
+        after: await readDocument('invites', invite.id),
+    });
+
+    assert.equal(await readStatusCode(), null);
+});
+
+test('keeps the code on the status until the invite expires', async () => {
+    const { invite, readStatusCode } = await approveNewApplication();
+    academy.clock.advanceTime(13 * DAY_MS);
+
+    await academy.functions.clearExpiredStatusInvites.run();
+
+    assert.equal(await readStatusCode(), invite.inviteCode);
+});
+
+test('removes the code of an expired invite from the status', async () => {
+    const { readStatusCode } = await approveNewApplication();
+    academy.clock.advanceTime(14 * DAY_MS);
+
+    await academy.functions.clearExpiredStatusInvites.run();
+
+    assert.equal(await readStatusCode(), null);
 });
 
 test('shows a rejection and its reason to the holder of the statusToken', async () => {

@@ -4,3 +4,7 @@ export const APPLICATION_STATUSES = ['submitted', 'contacted', 'approved', 'reje
 export const PENDING_STATUSES = ['submitted', 'contacted'];
 
 export const isApplicationPending = ({ status }) => PENDING_STATUSES.includes(status);
+
+/** The status document of an approval loses its code once the invite cannot be redeemed. */
+export const isInviteClosed = ({ status, inviteCode }) =>
+    status === 'approved' && inviteCode === null;

@@ -1,4 +1,4 @@
-import { isApplicationPending } from '@madang/domain/admissions/statuses';
+import { isApplicationPending, isInviteClosed } from '@madang/domain/admissions/statuses';
 import { formatInviteCode, formatPhone } from '@madang/domain/formatters';
 import { useNavigation } from '@react-navigation/native';
 
@@ -43,6 +43,8 @@ const StatusDetails = ({ applicationStatus }) => {
         inviteCode,
     } = applicationStatus;
 
+    const messageKey = isInviteClosed(applicationStatus) ? 'inviteClosed' : status;
+
     const joinAcademy = () => {
         const { parentName = '', parentPhone = '' } =
             trackedApplications.find((item) => item.statusToken === statusToken) ?? {};
@@ -67,7 +69,7 @@ const StatusDetails = ({ applicationStatus }) => {
                 <StateMessage
                     {...APPEARANCE_BY_STATUS[status]}
                     title={t(`apply.statusTitles.${status}`, { name: childName })}
-                    message={t(`apply.statusMessages.${status}`, { academyName })}
+                    message={t(`apply.statusMessages.${messageKey}`, { academyName })}
                 />
                 {isApplicationPending(applicationStatus) && (
                     <PermissionPrompt message={t('apply.permissionReason')} />

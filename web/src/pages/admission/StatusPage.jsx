@@ -1,3 +1,4 @@
+import { isInviteClosed } from '@madang/domain/admissions/statuses';
 import { idSchema } from '@madang/domain/fields';
 import { formatInviteCode } from '@madang/domain/formatters';
 import { Button } from '@mantine/core';
@@ -32,7 +33,11 @@ const StatusDetails = ({ application }) => {
                 <StatusMessage
                     {...APPEARANCES[status]}
                     title={t(`status.${status}.title`)}
-                    body={t(`status.${status}.body`, { rejectReason })}
+                    body={
+                        isInviteClosed(application)
+                            ? t('status.inviteClosed')
+                            : t(`status.${status}.body`, { rejectReason })
+                    }
                 />
                 {inviteCode && (
                     <>
