@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { listUpcomingHolidays } from '../../src/classes/holidays.js';
 
 test('joins the days of Seollal into one range', () => {
-    const [firstHoliday] = listUpcomingHolidays('2027-01-09');
+    const [firstHoliday] = listUpcomingHolidays('2027-01-09', 'ko');
 
     assert.deepEqual(firstHoliday, {
         startDate: '2027-02-06',
@@ -14,5 +14,13 @@ test('joins the days of Seollal into one range', () => {
 });
 
 test('returns no holidays for a year that the library lacks', () => {
-    assert.deepEqual(listUpcomingHolidays('2099-01-01'), []);
+    assert.deepEqual(listUpcomingHolidays('2099-01-01', 'ko'), []);
+});
+
+test('has an English name for each holiday from 2027 on', () => {
+    const untranslated = listUpcomingHolidays('2027-01-01', 'en').filter(({ name }) =>
+        /[가-힣]/.test(name),
+    );
+
+    assert.deepEqual(untranslated, []);
 });

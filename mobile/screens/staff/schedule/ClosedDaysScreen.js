@@ -22,7 +22,7 @@ import ClosureSheet from './ClosureSheet';
 const OFFERED_HOLIDAY_COUNT = 6;
 
 const ClosedDaysScreen = () => {
-    const { t, formatDateRange } = useText();
+    const { t, language, formatDateRange } = useText();
     const { academyId } = useMembership();
     const today = useToday();
     const [draft, setDraft] = useState(null);
@@ -31,7 +31,7 @@ const ClosedDaysScreen = () => {
     });
 
     const renderLists = ({ cancellations }) => {
-        const openHolidays = listUpcomingHolidays(today)
+        const openHolidays = listUpcomingHolidays(today, language)
             .filter(({ startDate }) => !findCancellation(cancellations, null, startDate))
             .slice(0, OFFERED_HOLIDAY_COUNT);
         return (
