@@ -4,7 +4,7 @@ const PROGRAM_TONES = ['primary', 'warning', 'success', 'info', 'error'];
 const ICON_PATTERNS = [
     ['piano', /piano|피아노/i],
     ['karate', /judo|taekwondo|karate|martial|kendo|유도|태권도|합기도|검도|주짓수/i],
-    ['palette-outline', /art|colorStyle|draw|미술|그림/i],
+    ['palette-outline', /\barts?\b|paint|draw|미술|그림/i],
     ['swim', /swim|수영/i],
     ['violin', /violin|cello|바이올린|첼로/i],
     ['music-note-outline', /music|vocal|guitar|drum|flute|음악|보컬|드럼|플루트/i],
