@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import AppFrame from './components/layout/AppFrame';
 import RootNavigator from './navigation/RootNavigator';
+import RenderErrorScreen from './screens/RenderErrorScreen';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import { createRuntime, startRuntime } from './src/runtime';
 
@@ -33,7 +35,9 @@ const App = ({ services }) => {
                 <GestureHandlerRootView style={styles.root}>
                     <SafeAreaProvider>
                         <AppFrame>
-                            <RootNavigator />
+                            <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+                                <RootNavigator />
+                            </ErrorBoundary>
                         </AppFrame>
                     </SafeAreaProvider>
                 </GestureHandlerRootView>

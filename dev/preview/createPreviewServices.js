@@ -9,6 +9,8 @@ import { displaySystemBanner } from './displaySystemBanner.js';
 import PreviewTimePicker from './PreviewTimePicker.js';
 import PreviewWebView from './PreviewWebView.js';
 
+const DEFAULT_FONT_SIZE = 16;
+
 const query = new URLSearchParams(location.search);
 
 /** Each value of `?phone=` is a separate phone, with its own storage and sign-in. */
@@ -41,6 +43,8 @@ const network = {
 
 const device = {
     getLanguageTag: () => navigator.language,
+    getFontScale: () =>
+        parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE,
     shareText: async (text) => displaySystemBanner({ title: 'Share sheet', body: text }),
     openUrl: async (url) => window.open(url),
     openSettings: async () =>

@@ -24,6 +24,10 @@ const numberFormat = new Intl.NumberFormat('en-US');
 
 export const formatPhone = (phone) => phone.replace(/^(\d{3})(\d{4})(\d{4})$/, '$1-$2-$3');
 
+/** Adds thousands separators to typed digits. Other text is unchanged, so that it fails validation. */
+export const formatTypedAmount = (text) =>
+    /^[\d,]+$/.test(text) ? text.replaceAll(',', '').replace(/\B(?=(\d{3})+$)/g, ',') : text;
+
 /** Splits `inviteCode` into groups of four characters. `inviteCodeSchema` removes the hyphens. */
 export const formatInviteCode = (inviteCode) => inviteCode.match(/.{1,4}/g).join('-');
 

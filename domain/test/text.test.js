@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createFormatters, formatInviteCode, formatPhone } from '../src/formatters.js';
+import {
+    createFormatters,
+    formatInviteCode,
+    formatPhone,
+    formatTypedAmount,
+} from '../src/formatters.js';
 import { resolveLanguage } from '../src/languages.js';
 import { abbreviateName, getFamiliarName, getGivenName } from '../src/names.js';
 import { createTranslator } from '../src/translation.js';
@@ -31,6 +36,12 @@ testFunction(resolveLanguage, [
 ]);
 
 testFunction(formatPhone, [['01000000142', '010-0000-0142']]);
+
+testFunction(formatTypedAmount, [
+    ['1500000', '1,500,000'],
+    ['150,00', '15,000'],
+    ['1500.5', '1500.5'],
+]);
 
 testFunction(formatInviteCode, [['ABCD2345EFGH', 'ABCD-2345-EFGH']]);
 

@@ -7,6 +7,7 @@ import { LANGUAGES } from '@madang/domain/languages';
 import chunk from 'lodash/chunk.js';
 
 import { openPhone, unloadPage } from '../support/phone.js';
+import { scaleText } from './scaleText.js';
 import { createTranslate, runSteps, signInAs } from './steps.js';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -15,12 +16,14 @@ const VIEWPORTS = [
     { width: 390, height: 844 },
     { width: 360, height: 640 },
 ];
+const LARGE_FONT_SCALE = 1.5;
 const COLUMN_COUNT = 5;
 const SHOTS_PER_SHEET = 10;
 const SETTLE_DELAY_MS = 400;
 
-export const VARIANTS = LANGUAGES.flatMap((language) =>
-    VIEWPORTS.flatMap((viewport) =>
+/** A language's large-text variant comes last, because `scaleText` lasts until the page reloads. */
+export const VARIANTS = LANGUAGES.flatMap((language) => [
+    ...VIEWPORTS.flatMap((viewport) =>
         ['light', 'dark'].map((colorScheme) => ({
             name: `${language}-${colorScheme}-${viewport.width}`,
             language,
@@ -28,7 +31,14 @@ export const VARIANTS = LANGUAGES.flatMap((language) =>
             colorScheme,
         })),
     ),
-);
+    {
+        name: `${language}-large-text`,
+        language,
+        viewport: VIEWPORTS[1],
+        colorScheme: 'light',
+        fontScale: LARGE_FONT_SCALE,
+    },
+]);
 
 const writeContactSheets = async (browser, fileName, shots) => {
     const page = await browser.newPage();
@@ -73,10 +83,13 @@ export const captureGroup = async (
             process.exitCode = 1;
         });
         await page.mouse.move(0, 0);
-        for (const { name, viewport, colorScheme } of variants) {
+        for (const { name, viewport, colorScheme, fontScale } of variants) {
             await page.emulateMedia({ colorScheme });
             await page.setViewportSize(viewport);
             await page.waitForTimeout(SETTLE_DELAY_MS);
+            if (fontScale) {
+                await page.evaluate(scaleText, fontScale);
+            }
             const png = await page.screenshot({
                 animations: 'disabled',
                 path: path.join(OUTPUT_DIRECTORY, name, `${scenarioName}.png`),

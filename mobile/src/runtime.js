@@ -29,14 +29,19 @@ export const createRuntime = async (services) => {
         queryCache,
         i18n: createAppTranslator(getLanguage({ device, preferencesStore })),
         subscriptions: createSubscriptions({ firebase, queryCache }),
-        statusStore: createStore(() => ({ isOnline: true, nowMs: clock.now(), resumeCount: 0 })),
+        statusStore: createStore(() => ({
+            isOnline: true,
+            nowMs: clock.now(),
+            resumeCount: 0,
+            fontScale: device.getFontScale(),
+        })),
         interfaceStore: createStore(() => ({ toast: null, sheetIds: [], requestedRoute: null })),
     };
 };
 
 /** Connects `runtime` to the device's events, and returns the function that disconnects it. */
 export const startRuntime = (runtime) => {
-    const { firebase, network, notifier, clock, i18n, queryCache } = runtime;
+    const { firebase, device, network, notifier, clock, i18n, queryCache } = runtime;
     const { preferencesStore, sessionStore, statusStore } = runtime;
     const updateTime = () => statusStore.setState({ nowMs: clock.now() });
 
@@ -59,7 +64,10 @@ export const startRuntime = (runtime) => {
     };
     const handleAppState = (appState) => {
         if (appState === 'active') {
-            statusStore.setState(({ resumeCount }) => ({ resumeCount: resumeCount + 1 }));
+            statusStore.setState(({ resumeCount }) => ({
+                resumeCount: resumeCount + 1,
+                fontScale: device.getFontScale(),
+            }));
             handlePreferences();
         }
     };

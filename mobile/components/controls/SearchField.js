@@ -1,7 +1,15 @@
 import { TextInput, View } from 'react-native';
 
 import { useText } from '../../src/hooks/useText';
-import { FONTS, RADII, SPACING, TOUCH_TARGET_SIZE, useColors, useStyles } from '../../src/theme';
+import {
+    COMPACT_FONT_SCALE,
+    FONTS,
+    RADII,
+    SPACING,
+    TOUCH_TARGET_SIZE,
+    useColors,
+    useStyles,
+} from '../../src/theme';
 import Icon from '../display/Icon';
 import IconAction from './IconAction';
 
@@ -15,6 +23,7 @@ const SearchField = ({ label, value, onChange }) => {
             <TextInput
                 aria-label={label}
                 placeholder={label}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 placeholderTextColor={colors.onSurfaceVariant}
                 autoCapitalize="none"
                 autoCorrect={false}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { COMPACT_FONT_SCALE, useColors } from '../../src/theme';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, useColors } from '../../src/theme';
 
 /** `variant` is a font of the theme, and `color` the name of a color token. */
 const AppText = ({
@@ -15,7 +15,7 @@ const AppText = ({
     <Text
         variant={variant}
         lineBreakStrategyIOS="hangul-word"
-        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={[{ color: useColors()[color] }, isCentered && styles.centered, style]}
         {...props}
     />

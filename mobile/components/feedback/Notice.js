@@ -22,7 +22,12 @@ const Notice = ({
             style={[styles.notice, isBanner && styles.banner, useToneBackground(tone)]}
         >
             <Icon name={icon} size={20} color={tone} />
-            <AppText variant="secondaryBold" color={tone} style={styles.message}>
+            <AppText
+                variant="secondaryBold"
+                color={tone}
+                isCompact={isBanner}
+                style={styles.message}
+            >
                 {message}
             </AppText>
             {onPress && <Icon name="chevron-right" size={20} color={tone} />}

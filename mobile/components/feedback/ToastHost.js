@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useEntranceAnimation } from '../../src/hooks/useEntranceAnimation';
 import { useRuntime } from '../../src/hooks/useRuntime';
-import { RADII, SPACING, useStyles } from '../../src/theme';
+import { RADII, SPACING, TOUCH_TARGET_SIZE, useStyles } from '../../src/theme';
 import AppText from '../display/AppText';
 import Icon from '../display/Icon';
 
@@ -16,9 +16,9 @@ const ToastMessage = ({ message }) => {
     const insets = useSafeAreaInsets();
     const opacity = useEntranceAnimation();
     return (
-        <Animated.View style={[styles.toast, { top: insets.top + SPACING.xs, opacity }]}>
+        <Animated.View style={[styles.toast, { top: insets.top + SPACING.sm, opacity }]}>
             <Icon name="check-circle" size={20} color="surface" />
-            <AppText variant="secondaryBold" color="surface" style={styles.message}>
+            <AppText variant="secondaryBold" color="surface" isCompact style={styles.message}>
                 {message}
             </AppText>
         </Animated.View>
@@ -45,19 +45,22 @@ const ToastHost = () => {
 };
 
 const createStyles = (colors) => ({
+    // The side margins leave the top bar's buttons visible.
     toast: {
         position: 'absolute',
-        left: SPACING.md,
-        right: SPACING.md,
+        left: TOUCH_TARGET_SIZE + SPACING.xs,
+        right: TOUCH_TARGET_SIZE + SPACING.xs,
+        pointerEvents: 'none',
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: SPACING.sm,
-        padding: 14,
+        paddingVertical: 10,
+        paddingHorizontal: 14,
         borderRadius: RADII.card,
         backgroundColor: colors.onSurface,
-        pointerEvents: 'none',
     },
-    message: { flex: 1 },
+    message: { flexShrink: 1 },
 });
 
 export default ToastHost;

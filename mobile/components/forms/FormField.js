@@ -13,6 +13,7 @@ import Stack from '../layout/Stack';
 /**
  * Connects the field `name` of a form's `control` to a label and an error message, and renders
  * `children({ value, onChange, hasError })`. The first invalid field scrolls into view on submit.
+ * `onValueChange(value, previousValue)` follows each edit.
  */
 const FormField = ({ control, name, label, hint, onValueChange, children }) => {
     const { describeFailure } = useText();
@@ -24,7 +25,7 @@ const FormField = ({ control, name, label, hint, onValueChange, children }) => {
 
     const onChange = (newValue) => {
         field.onChange(newValue);
-        onValueChange?.(newValue);
+        onValueChange?.(newValue, value);
     };
 
     useEffect(() => {

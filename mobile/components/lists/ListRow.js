@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../src/hooks/useRuntime';
 import { SPACING } from '../../src/theme';
 import Touchable from '../controls/Touchable';
 import AppText from '../display/AppText';
@@ -8,7 +9,7 @@ import Icon from '../display/Icon';
 
 /**
  * `trailing` is part of the row, and replaces the chevron of a row that can be pressed.
- * `controls` are buttons of their own beside it.
+ * `controls` are buttons of their own beside it. `leading` is decorative, so large text replaces it.
  */
 const ListRow = ({
     leading,
@@ -21,6 +22,7 @@ const ListRow = ({
     controls,
     ...touchableProps
 }) => {
+    const hasLargeText = useHasLargeText();
     const isPressable = Boolean(touchableProps.onPress);
     const Content = isPressable ? Touchable : View;
     const hasChevron = isPressable && trailing === undefined && !controls;
@@ -31,7 +33,7 @@ const ListRow = ({
                 style={[styles.content, controls && styles.contentWithControls]}
                 {...touchableProps}
             >
-                {leading}
+                {!hasLargeText && leading}
                 <View style={styles.text}>
                     <AppText variant="bodyBold" color={titleColor}>
                         {title}

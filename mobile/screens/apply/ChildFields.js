@@ -1,4 +1,5 @@
 import { GENDERS } from '@madang/domain/students/student';
+import { useRef } from 'react';
 
 import { ChipField, TextField } from '../../components';
 import { useText } from '../../src/hooks/useText';
@@ -6,17 +7,20 @@ import { useText } from '../../src/hooks/useText';
 /** `nameField` is the form's key for the child's name. */
 const ChildFields = ({ control, nameField = 'childName' }) => {
     const { t } = useText();
+    const birthDateRef = useRef(null);
     return (
         <>
             <TextField
                 control={control}
                 name={nameField}
+                nextInputRef={birthDateRef}
                 kind="name"
                 label={t('fields.childName')}
             />
             <TextField
                 control={control}
                 name="birthDate"
+                ref={birthDateRef}
                 kind="date"
                 label={t('fields.birthDate')}
                 hint={t('fields.birthDateHint')}

@@ -1,4 +1,5 @@
 import { signInSchema } from '@madang/domain/members/credentials';
+import { useRef } from 'react';
 
 import { Button, FormBody, Intro, Screen, TextField } from '../../components';
 import { signIn } from '../../src/api/auth';
@@ -8,6 +9,7 @@ import { useText } from '../../src/hooks/useText';
 
 const SignInScreen = ({ navigation }) => {
     const { t } = useText();
+    const passwordRef = useRef(null);
     const form = useSchemaForm(signInSchema, { email: '', password: '' });
     const action = useAction(signIn, { needsConnection: false });
     const { control } = form;
@@ -16,10 +18,17 @@ const SignInScreen = ({ navigation }) => {
         <Screen title={t('auth.signIn')}>
             <FormBody form={form} action={action} submitLabel={t('auth.signIn')} isDiscardable>
                 <Intro title={t('auth.signInTitle')} message={t('auth.signInHint')} />
-                <TextField control={control} name="email" kind="email" label={t('auth.email')} />
+                <TextField
+                    control={control}
+                    name="email"
+                    nextInputRef={passwordRef}
+                    kind="email"
+                    label={t('auth.email')}
+                />
                 <TextField
                     control={control}
                     name="password"
+                    ref={passwordRef}
                     kind="password"
                     label={t('auth.password')}
                     enterKeyHint="go"

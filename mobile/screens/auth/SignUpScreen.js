@@ -1,4 +1,5 @@
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@madang/domain/members/credentials';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { Button, FormBody, Intro, Screen, TextField } from '../../components';
@@ -9,6 +10,7 @@ import { useText } from '../../src/hooks/useText';
 
 const SignUpScreen = ({ navigation }) => {
     const { t } = useText();
+    const passwordRef = useRef(null);
     const form = useSchemaForm(signUpSchema, { email: '', password: '' });
     const action = useAction(signUp);
     const { control } = form;
@@ -17,10 +19,17 @@ const SignUpScreen = ({ navigation }) => {
         <Screen title={t('auth.signUp')}>
             <FormBody form={form} action={action} submitLabel={t('auth.signUp')} isDiscardable>
                 <Intro title={t('auth.signUpTitle')} message={t('auth.signUpHint')} />
-                <TextField control={control} name="email" kind="email" label={t('auth.email')} />
+                <TextField
+                    control={control}
+                    name="email"
+                    nextInputRef={passwordRef}
+                    kind="email"
+                    label={t('auth.email')}
+                />
                 <TextField
                     control={control}
                     name="password"
+                    ref={passwordRef}
                     kind="newPassword"
                     label={t('auth.password')}
                     hint={t('auth.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}

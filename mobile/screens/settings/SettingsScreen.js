@@ -43,6 +43,7 @@ const SettingsScreen = ({ navigation, isTab }) => {
                         leading={<NameBadge name={member.name} isLarge />}
                         title={member.name}
                         subtitle={`${formatPhone(member.phone)}\n${email}`}
+                        subtitleLineCount={2}
                         onPress={() => sheet.open('profile')}
                     />
                 </RowGroup>

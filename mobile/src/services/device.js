@@ -1,4 +1,4 @@
-import { Linking, Share } from 'react-native';
+import { Linking, PixelRatio, Share } from 'react-native';
 
 /** A request fails when no installed app handles it, which the caller cannot remedy. */
 const logFailure = (error) => console.warn(error.message);
@@ -9,6 +9,7 @@ export const createDevice = () => {
 
     return {
         getLanguageTag: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+        getFontScale: () => PixelRatio.getFontScale(),
         shareText: (text) => Share.share({ message: text }).catch(logFailure),
         openUrl: (url) => Linking.openURL(url).catch(logFailure),
         openSettings: () => Linking.openSettings().catch(logFailure),

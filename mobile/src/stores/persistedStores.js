@@ -16,6 +16,7 @@ const INITIAL_SESSION = {
     view: 'staff',
     dismissedItemKeys: [],
     hasDismissedPermissionPrompt: false,
+    lastRouteId: null,
     lastDriverName: '',
 };
 

@@ -9,6 +9,8 @@ export const FONTS = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bold' };
 export const TOUCH_TARGET_SIZE = 48;
 export const CONTROL_HEIGHT = 52;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Text in a shape that cannot grow, such as a tab or a grid cell, scales no further than this. */
 export const COMPACT_FONT_SCALE = 1.2;
 

@@ -4,6 +4,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { createTestAcademy, TODAY } from '../support/academy';
+import { createFakeDevice } from '../support/fakeServices';
 import { fillApplicationForm, waitForCache } from '../support/flows';
 import { launchApp, openScreen } from '../support/phone';
 
@@ -23,6 +24,39 @@ test('shows the new day’s roster on a return from the background past midnight
     notifyAppState('active');
 
     await phone.expectLabel('Expected 1');
+});
+
+test.each([
+    [1, 1],
+    [1.5, 0],
+])('at fontScale=%d a student’s row has %d avatars', async (fontScale, expectedCount) => {
+    const academy = await createTestAcademy();
+    await academy.addStudent({ name: 'Doyun Kim' });
+    const phone = await launchApp({
+        user: academy.instructor,
+        device: createFakeDevice({ fontScale }),
+    });
+
+    await phone.openTab('Students');
+
+    await phone.expectText('Doyun Kim');
+    expect(phone.queryAllByText('DK', { includeHiddenElements: true })).toHaveLength(expectedCount);
+});
+
+test('returns to Staff home after a render error', async () => {
+    const { operator } = await createTestAcademy();
+    const TimePicker = () => {
+        throw new Error('TimePicker failed to render');
+    };
+    const phone = await launchApp({ user: operator, TimePicker });
+    await phone.openTab('Schedule');
+    await phone.pressControls('Add class');
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+    await phone.pressControls(/^Start, /, 'Try again');
+
+    await phone.expectText('Get started');
 });
 
 if (Platform.OS === 'android') {

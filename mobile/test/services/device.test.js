@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { Linking, Share } from 'react-native';
+import { Linking, PixelRatio, Share } from 'react-native';
 
 import { createDevice } from '../../src/services/device';
 
@@ -31,6 +31,12 @@ test('getLanguageTag returns the default locale', () => {
     });
 
     expect(device.getLanguageTag()).toBe('ko-KR');
+});
+
+test('getFontScale returns the system’s font scale', () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValueOnce(1.5);
+
+    expect(device.getFontScale()).toBe(1.5);
 });
 
 test('shareText passes the text as the message', async () => {

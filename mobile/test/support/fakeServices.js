@@ -38,7 +38,8 @@ export const createFakeNetwork = (isOnline) => {
     return { setOnline: emit, onConnectionChange: subscribe };
 };
 
-export const createFakeDevice = ({ languageTag = 'en-US', launchUrl } = {}) => ({
+export const createFakeDevice = ({ languageTag = 'en-US', fontScale = 1, launchUrl } = {}) => ({
+    getFontScale: () => fontScale,
     getLanguageTag: () => languageTag,
     shareText: jest.fn(),
     openUrl: jest.fn(),

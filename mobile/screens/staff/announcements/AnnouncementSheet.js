@@ -2,6 +2,7 @@ import { canManageClass } from '@madang/domain/classes/permissions';
 import { sortByWeeklyOrder } from '@madang/domain/classes/timetable';
 import { isOperator } from '@madang/domain/members/roles';
 import { announcementFormSchema, AUDIENCES } from '@madang/domain/messages/schemas';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ChipField, FormSheet, SelectField, TextField } from '../../../components';
@@ -15,6 +16,7 @@ import { listClassOptions, toTextOption } from '../../options';
 const AnnouncementSheet = ({ classSessions, onClose }) => {
     const text = useText();
     const { t } = text;
+    const bodyRef = useRef(null);
     const { academy, member } = useMembership();
     const draft = useAuthoredDraft();
     const form = useSchemaForm(announcementFormSchema, {
@@ -68,8 +70,19 @@ const AnnouncementSheet = ({ classSessions, onClose }) => {
                     emptyMessage={t('schedule.noClassesYet')}
                 />
             )}
-            <TextField control={control} name="title" label={t('announcements.subject')} />
-            <TextField control={control} name="body" kind="note" label={t('announcements.body')} />
+            <TextField
+                control={control}
+                name="title"
+                nextInputRef={bodyRef}
+                label={t('announcements.subject')}
+            />
+            <TextField
+                control={control}
+                name="body"
+                ref={bodyRef}
+                kind="note"
+                label={t('announcements.body')}
+            />
         </FormSheet>
     );
 };

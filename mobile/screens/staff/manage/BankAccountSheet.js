@@ -1,4 +1,5 @@
 import { bankAccountSchema } from '@madang/domain/tuition/schemas';
+import { useRef } from 'react';
 
 import { FormSheet, TextField } from '../../../components';
 import { saveBankAccount } from '../../../src/api/academies';
@@ -8,6 +9,7 @@ import { useText } from '../../../src/hooks/useText';
 
 const BankAccountSheet = ({ onClose }) => {
     const { t } = useText();
+    const accountNumberRef = useRef(null);
     const { academyId, academy } = useMembership();
     const form = useSchemaForm(
         bankAccountSchema,
@@ -24,10 +26,16 @@ const BankAccountSheet = ({ onClose }) => {
             buildInput={(bankAccount) => ({ academyId, bankAccount })}
             onClose={onClose}
         >
-            <TextField control={control} name="bankName" label={t('tuition.bank.bankName')} />
+            <TextField
+                control={control}
+                name="bankName"
+                nextInputRef={accountNumberRef}
+                label={t('tuition.bank.bankName')}
+            />
             <TextField
                 control={control}
                 name="accountNumber"
+                ref={accountNumberRef}
                 kind="number"
                 label={t('tuition.bank.accountNumber')}
             />
