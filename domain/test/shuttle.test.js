@@ -7,7 +7,7 @@ import {
     groupRidersByClassTime,
     isReportedNotRiding,
 } from '../src/shuttle/riderGroups.js';
-import { getRemainingUndoMs, getRideChanges } from '../src/shuttle/rides.js';
+import { DIRECTIONS, getRemainingUndoMs, getRideChanges } from '../src/shuttle/rides.js';
 import { getStopId } from '../src/shuttle/stops.js';
 import {
     buildAbsenceReport,
@@ -91,9 +91,17 @@ for (const [direction, expectedGroups] of [
     });
 }
 
-test('selects the group whose class time is nearest', () => {
-    assert.equal(findNearestGroup(groupRiders('toAcademy'), '14:40').time, '15:00');
-});
+for (const [currentTime, expectedGroup] of [
+    ['14:10', 'toAcademy 15:00'],
+    ['14:40', 'toAcademy 15:00'],
+    ['16:05', 'toHome 16:00'],
+]) {
+    test(`selects the group ${expectedGroup} at ${currentTime}`, () => {
+        const { direction, time } = findNearestGroup(DIRECTIONS.flatMap(groupRiders), currentTime);
+
+        assert.equal(`${direction} ${time}`, expectedGroup);
+    });
+}
 
 test('selects no group on a day without classes', () => {
     assert.equal(findNearestGroup([{ time: null, students: [] }], '14:40'), undefined);

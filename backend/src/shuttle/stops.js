@@ -1,4 +1,4 @@
-import { listStops, listStudentsAtStops } from '@madang/domain/shuttle/stops';
+import { applyStopAssignments, listStops, listStudentsAtStops } from '@madang/domain/shuttle/stops';
 import { HttpsError } from 'firebase-functions/https';
 import difference from 'lodash/difference.js';
 import map from 'lodash/map.js';
@@ -21,12 +21,14 @@ export const assertStopsExist = async (scope, optionalStopIds) => {
     }
 };
 
-export const assertStopsUnused = async (scope, stops) => {
+/** Throws `stopInUse` if a student uses one of `stops` once `stopAssignments` are applied. */
+export const assertStopsUnused = async (scope, stops, stopAssignments = []) => {
     if (stops.length === 0) {
         return;
     }
     const stopIds = map(stops, 'id');
-    const students = listStudentsAtStops(await readActiveStudents(scope), stopIds);
+    const activeStudents = applyStopAssignments(await readActiveStudents(scope), stopAssignments);
+    const students = listStudentsAtStops(activeStudents, stopIds);
     if (students.length > 0) {
         throw new HttpsError(
             'failed-precondition',

@@ -148,7 +148,10 @@ export const CALLABLES = {
     ],
     saveShuttleRoute: [
         OPERATOR,
-        ({ routeId }) => ({ route: { ...buildShuttleRoute(), id: routeId } }),
+        ({ routeId, studentId }) => ({
+            route: { ...buildShuttleRoute(), id: routeId },
+            stopAssignments: [{ studentId, stopId: null }],
+        }),
     ],
     saveStudent: [
         OPERATOR,

@@ -34,6 +34,33 @@ for (const field of ['shuttleStopId', 'toHomeStopId']) {
     });
 }
 
+const assignStop = (student, stopId, routeChanges) =>
+    academy.callAsOperator('saveShuttleRoute', {
+        route: { ...route, ...routeChanges },
+        stopAssignments: [{ studentId: student.id, stopId }],
+    });
+
+test('removes a stop whose student is moved in the same call', async () => {
+    const [removedStop, keptStop] = route.stops;
+    const student = await academy.addStudent({ shuttleStopId: removedStop.id });
+
+    await assignStop(student, keptStop.id, { stops: [keptStop] });
+
+    assert.deepEqual(await academy.listDocuments('students'), [
+        { ...student, shuttleStopId: keptStop.id },
+    ]);
+});
+
+test('refuses to assign a stop that the route lacks', async () => {
+    await assertRefusal(assignStop(await academy.addStudent(), 'otherStop'), 'invalidInput');
+});
+
+test('refuses to assign a stop to a withdrawn student', async () => {
+    const student = await academy.addStudent({ status: 'withdrawn' });
+
+    await assertRefusal(assignStop(student, route.stops[0].id), 'studentWithdrawn');
+});
+
 test('deletes a route that no student uses', async () => {
     await deleteRoute();
 

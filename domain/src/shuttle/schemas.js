@@ -15,6 +15,7 @@ import { DIRECTIONS } from './rides.js';
 export const MAX_STOP_COUNT = 40;
 
 const MAX_RIDER_COUNT = 60;
+const MAX_STOP_ASSIGNMENT_COUNT = 5000;
 
 const createStopsSchema = (stopSchema) =>
     z
@@ -25,17 +26,32 @@ const createStopsSchema = (stopSchema) =>
 
 const stopFormSchema = z.object({ id: idSchema, label: nameSchema });
 
+/** Each sets a student's pickup stop. A null `stopId` removes it. */
+const stopAssignmentsSchema = z
+    .array(z.object({ studentId: idSchema, stopId: idSchema.nullable() }))
+    .max(MAX_STOP_ASSIGNMENT_COUNT, 'tooMany');
+
 export const routeFormSchema = z.object({
     name: nameSchema,
     stops: createStopsSchema(stopFormSchema),
+    stopAssignments: stopAssignmentsSchema,
 });
 
-export const saveShuttleRouteSchema = academyInputSchema.extend({
-    route: routeFormSchema.extend({
-        id: idSchema,
-        stops: createStopsSchema(stopFormSchema.extend({ order: z.int().min(0) })),
-    }),
-});
+const assignsOnlyOwnStops = ({ route, stopAssignments }) =>
+    stopAssignments.every(
+        ({ stopId }) => stopId === null || route.stops.some(({ id }) => id === stopId),
+    );
+
+export const saveShuttleRouteSchema = academyInputSchema
+    .extend({
+        route: z.object({
+            id: idSchema,
+            name: nameSchema,
+            stops: createStopsSchema(stopFormSchema.extend({ order: z.int().min(0) })),
+        }),
+        stopAssignments: stopAssignmentsSchema.default([]),
+    })
+    .refine(assignsOnlyOwnStops, { path: ['stopAssignments'] });
 
 export const deleteShuttleRouteSchema = academyInputSchema.extend({ routeId: idSchema });
 

@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy.js';
+
 /** The stop on the way home is the pickup stop, unless `toHomeStopId` names another. */
 export const getStopId = (student, direction) =>
     direction === 'toHome'
@@ -17,3 +19,12 @@ export const listStudentsAtStops = (students, stopIds) =>
         ({ shuttleStopId, toHomeStopId }) =>
             stopIds.includes(shuttleStopId) || stopIds.includes(toHomeStopId),
     );
+
+/** Returns `students` with the pickup stops of `stopAssignments`, each `{ studentId, stopId }`. */
+export const applyStopAssignments = (students, stopAssignments) => {
+    const assignmentsById = keyBy(stopAssignments, 'studentId');
+    return students.map((student) => {
+        const assignment = assignmentsById[student.id];
+        return assignment ? { ...student, shuttleStopId: assignment.stopId } : student;
+    });
+};

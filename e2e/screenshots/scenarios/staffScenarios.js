@@ -53,6 +53,7 @@ export const daily = {
         'class-cancellation': [...OPEN_CLASS, 'closures.cancelClass'],
         shuttle: [OPEN_SHUTTLE],
         'route-form': [OPEN_SHUTTLE, /→/, /^Remove Stop 1|1번 정류장 삭제/],
+        'stop-students': [OPEN_SHUTTLE, /→/, /^Students at Stop 1|1번 정류장에서/],
         'run-watched': OPEN_RUN,
         'run-takeover': [...OPEN_RUN, 'shuttle.takeOver'],
     },

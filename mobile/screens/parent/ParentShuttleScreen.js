@@ -28,7 +28,12 @@ const ChildRides = ({ child, rideEvents, rosterRows, absenceReports }) => {
         if (!getStopId(child, 'toHome')) {
             return 'noStop';
         }
-        return isReportedNotRiding(absenceReports, child.id, today) ? 'notRiding' : 'notStarted';
+        if (isReportedNotRiding(absenceReports, child.id, today)) {
+            return 'notRiding';
+        }
+        return rosterRows.some(({ studentId }) => studentId === child.id)
+            ? 'notStarted'
+            : 'noClass';
     };
 
     return (

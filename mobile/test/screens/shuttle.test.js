@@ -26,6 +26,26 @@ test('saves a route’s stops in the order that they were moved to', async () =>
     await phone.expectText('School → Park');
 });
 
+test('assigns students to a stop of a new route', async () => {
+    const academy = await createTestAcademy();
+    await academy.addClassWithStudents(['Ara', 'Bom']);
+    const phone = await openScreen(academy.operator, 'Shuttle', 'Add route');
+    await phone.fillFields({ 'Route name': 'Route 2', 'Stop 1': 'Park' });
+
+    await phone.pressControls('Students at Stop 1', 'Ara', 'Bom', 'Done', 'Save', 'Route 2');
+
+    await phone.expectText('Ara, Bom');
+});
+
+test('opens the attendant’s running run from Staff home', async () => {
+    const academy = await createTestAcademy();
+    await academy.addRun(await academy.addStudent());
+
+    const phone = await openScreen(academy.instructor, 'Home', /^Continue your run/);
+
+    await phone.expectLabel('Doyun Kim: On board');
+});
+
 test('names the students of a stop that is being removed', async () => {
     const academy = await createTestAcademy();
     const route = await academy.addDocument('shuttleRoutes', buildShuttleRoute());
@@ -154,4 +174,13 @@ test('flags a run from an earlier day on Staff home, and opens its riders', asyn
     const phone = await openScreen(academy.operator, 'Home', /was never ended/);
 
     await phone.expectText('Doyun Kim');
+});
+
+test('tells a parent that no ride is planned on a day without a class', async () => {
+    const academy = await createTestAcademy();
+    await academy.addStudent({ shuttleStopId: 'park' });
+
+    const phone = await openScreen(academy.parent, 'Shuttle');
+
+    await phone.expectText('No ride planned today');
 });

@@ -7,7 +7,6 @@ import {
     HeroCounts,
     LiveContent,
     MenuRow,
-    Notice,
     RowGroup,
     ScrollBody,
     TabScreen,
@@ -21,6 +20,7 @@ import ClosureNotice from '../../schedule/ClosureNotice';
 import AttentionList from './AttentionList';
 import ClassProgress from './ClassProgress';
 import HomeTiles from './HomeTiles';
+import RunNotice from './RunNotice';
 import SetupSteps from './SetupSteps';
 
 const getDayPart = (time) => {
@@ -66,17 +66,9 @@ const Overview = ({ overview }) => {
                 />
             </HeroCard>
             <ClosureNotice cancellations={overview.cancellations} date={today} />
-            {overview.runningRuns
-                .filter(({ date }) => date < today)
-                .map(({ id, routeName, date }) => (
-                    <Notice
-                        key={id}
-                        tone="error"
-                        icon="bus-alert"
-                        message={t('shuttle.leftOpen', { routeName, date })}
-                        onPress={() => navigation.navigate('Run', { runId: id })}
-                    />
-                ))}
+            {overview.runningRuns.map((run) => (
+                <RunNotice key={run.id} run={run} />
+            ))}
             <HomeTiles {...overview} />
             {isOperator(member) && <SetupSteps {...overview} />}
             <AttentionList facts={overview} />

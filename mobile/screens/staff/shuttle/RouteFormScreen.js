@@ -1,26 +1,14 @@
-import { generateId } from '@madang/domain/ids';
-import { MAX_STOP_COUNT, routeFormSchema } from '@madang/domain/shuttle/schemas';
-import { listStudentsAtStops } from '@madang/domain/shuttle/stops';
+import { routeFormSchema } from '@madang/domain/shuttle/schemas';
 import { useNavigation } from '@react-navigation/native';
-import map from 'lodash/map';
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import {
     Button,
-    Card,
     ConfirmSheet,
     FormBody,
-    HintText,
-    IconAction,
     LiveContent,
-    Notice,
     RecordGone,
-    Row,
     Screen,
-    Section,
-    Stack,
     TextField,
 } from '../../../components';
 import { deleteShuttleRoute, queryRoutes, saveShuttleRoute } from '../../../src/api/shuttle';
@@ -31,94 +19,25 @@ import { useMembership } from '../../../src/hooks/useMembership';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useSubscription } from '../../../src/hooks/useSubscription';
 import { useText } from '../../../src/hooks/useText';
-import { SPACING } from '../../../src/theme';
+import StopFields, { createStop } from './StopFields';
 
-const createStop = () => ({ id: generateId(), label: '' });
-
-const StopFields = ({ form, students }) => {
-    const { t, describeFailure } = useText();
-    const { control } = form;
-    const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops' });
-    const [blockedStopId, setBlockedStopId] = useState(null);
-
-    const renderStop = (field, index) => {
-        const stopId = form.getValues(`stops.${index}.id`);
-        const names = map(listStudentsAtStops(students, [stopId]), 'name').sort();
-        const label = t('shuttle.stopNumber', { number: index + 1 });
-        return (
-            <Card key={field.id} style={styles.stop}>
-                <TextField control={control} name={`stops.${index}.label`} label={label} />
-                {blockedStopId === stopId && names.length > 0 && (
-                    <Notice
-                        tone="error"
-                        message={describeFailure({
-                            errorCode: 'stopInUse',
-                            names: names.join(', '),
-                        })}
-                    />
-                )}
-                <Row gap={null}>
-                    <Stack isFlexible>
-                        <HintText>{t('students.count', { count: names.length })}</HintText>
-                    </Stack>
-                    <IconAction
-                        icon="arrow-up"
-                        size={22}
-                        label={t('shuttle.moveUp', { label })}
-                        isDisabled={index === 0}
-                        onPress={() => swap(index, index - 1)}
-                    />
-                    <IconAction
-                        icon="arrow-down"
-                        size={22}
-                        label={t('shuttle.moveDown', { label })}
-                        isDisabled={index === fields.length - 1}
-                        onPress={() => swap(index, index + 1)}
-                    />
-                    <IconAction
-                        icon="delete-outline"
-                        size={22}
-                        color="error"
-                        label={t('shuttle.removeStop', { label })}
-                        isDisabled={fields.length === 1}
-                        onPress={() =>
-                            names.length > 0 ? setBlockedStopId(stopId) : remove(index)
-                        }
-                    />
-                </Row>
-            </Card>
-        );
-    };
-
-    return (
-        <Section title={t('shuttle.stopsInOrder')}>
-            {fields.map(renderStop)}
-            {fields.length < MAX_STOP_COUNT && (
-                <Button
-                    variant="accent"
-                    icon="plus"
-                    label={t('shuttle.addStop')}
-                    onPress={() => append(createStop())}
-                />
-            )}
-        </Section>
-    );
-};
-
-const RouteForm = ({ shuttleRoute, students, onDelete }) => {
+const RouteForm = ({ shuttleRoute, routes, students, onDelete }) => {
     const { t } = useText();
     const navigation = useNavigation();
     const { academyId } = useMembership();
     const draftId = useDraftId();
-    const form = useSchemaForm(
-        routeFormSchema,
-        shuttleRoute ?? { name: '', stops: [createStop()] },
-    );
+    const form = useSchemaForm(routeFormSchema, {
+        name: '',
+        stops: [createStop()],
+        ...shuttleRoute,
+        stopAssignments: [],
+    });
     const action = useAction(saveShuttleRoute, { onSuccess: () => navigation.goBack() });
 
-    const saveRoute = ({ name, stops }) =>
+    const saveRoute = ({ name, stops, stopAssignments }) =>
         action.run({
             academyId,
+            stopAssignments,
             route: {
                 id: shuttleRoute?.id ?? draftId,
                 name,
@@ -134,7 +53,7 @@ const RouteForm = ({ shuttleRoute, students, onDelete }) => {
                 label={t('shuttle.routeName')}
                 placeholder={t('shuttle.routeNamePlaceholder')}
             />
-            <StopFields form={form} students={students} />
+            <StopFields form={form} routes={routes} students={students} />
             {shuttleRoute && (
                 <Button
                     variant="destructiveText"
@@ -163,6 +82,7 @@ const RouteFormScreen = ({ navigation, route }) => {
         ) : (
             <RouteForm
                 shuttleRoute={shuttleRoute}
+                routes={routes}
                 students={students}
                 onDelete={() => setDeletedRoute(shuttleRoute)}
             />
@@ -187,7 +107,5 @@ const RouteFormScreen = ({ navigation, route }) => {
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({ stop: { paddingBottom: SPACING.xs } });
 
 export default RouteFormScreen;

@@ -73,11 +73,20 @@ const RunStartForm = ({
             (id) => !getExclusionReason(id),
         );
 
-    const defaultRoute = { routeId: sortedRoutes[0]?.id, direction: 'toAcademy' };
+    const { lastRouteId, lastDriverName } = sessionStore.getState();
+    const defaultRouteId = (routes.find(({ id }) => id === lastRouteId) ?? sortedRoutes[0])?.id;
+    const nextGroup = findNearestGroup(
+        DIRECTIONS.flatMap((value) => listGroups({ routeId: defaultRouteId, direction: value })),
+        currentTime,
+    );
+    const defaultRoute = {
+        routeId: defaultRouteId,
+        direction: nextGroup?.direction ?? 'toAcademy',
+    };
     const form = useSchemaForm(runFormSchema, {
         ...defaultRoute,
         studentIds: suggestRiderIds(defaultRoute),
-        driverName: sessionStore.getState().lastDriverName,
+        driverName: lastDriverName,
         hasCheckedSeatBelts: false,
     });
     const { control } = form;
@@ -85,8 +94,8 @@ const RunStartForm = ({
     const resetRiders = () => form.setValue('studentIds', suggestRiderIds(form.getValues()));
 
     const action = useAction(startShuttleRun, {
-        onSuccess: (_result, { driverName }) => {
-            sessionStore.setState({ lastDriverName: driverName });
+        onSuccess: (_result, run) => {
+            sessionStore.setState({ lastRouteId: run.routeId, lastDriverName: run.driverName });
             navigation.replace('Run', { runId });
         },
     });
