@@ -1,7 +1,12 @@
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import map from 'lodash/map.js';
+import maxBy from 'lodash/maxBy.js';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { getSeatClassIds } from '../students/enrollments.js';
 import { getMonthlyInvoiceId, getPlanAmountKrw, getSkipReason } from './billing.js';
 
 /**
@@ -31,4 +36,19 @@ export const previewBilling = ({
             amountKrw: skipReason ? null : (amountOverrides[id] ?? getPlanAmountKrw(plan)),
         };
     });
+};
+
+/**
+ * Returns the most frequent `monthlyFeeKrw`, with its `billingDay`, among the students who take the
+ * same classes as `student`. The result is empty if none of them has a plan.
+ */
+export const suggestTuitionPlan = (student, { students, plans, today }) => {
+    const getClassIds = ({ enrollments }) => getSeatClassIds(enrollments, today).sort();
+    const classmateIds = map(
+        students.filter((other) => isEqual(getClassIds(other), getClassIds(student))),
+        'id',
+    );
+    const classmatePlans = plans.filter(({ studentId }) => classmateIds.includes(studentId));
+    const largestGroup = maxBy(Object.values(groupBy(classmatePlans, 'monthlyFeeKrw')), 'length');
+    return pick(largestGroup?.[0], ['monthlyFeeKrw', 'billingDay']);
 };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { previewBilling } from '../../src/tuition/billingPreview.js';
-import { buildInvoice, buildStudent, buildTuitionPlan } from '../support/builders.js';
+import { previewBilling, suggestTuitionPlan } from '../../src/tuition/billingPreview.js';
+import { buildInvoice, buildStudent, buildTuitionPlan, TUESDAY } from '../support/builders.js';
 
 const student = buildStudent();
 
@@ -28,4 +28,21 @@ test('skips a student who has the month’s invoice', () => {
 
 test('still bills a student who has only another charge in the month', () => {
     assert.equal(previewLine({ monthInvoices: [buildInvoice({ student })] }).skipReason, null);
+});
+
+const suggestFeeKrw = (classIds, feesKrw) => {
+    const students = feesKrw.map(() => buildStudent({ classIds: ['piano'] }));
+    const plans = students.map((classmate, index) =>
+        buildTuitionPlan({ student: classmate, monthlyFeeKrw: feesKrw[index] }),
+    );
+    return suggestTuitionPlan(buildStudent({ classIds }), { students, plans, today: TUESDAY })
+        .monthlyFeeKrw;
+};
+
+test('suggests the fee that most classmates pay', () => {
+    assert.equal(suggestFeeKrw(['piano'], [90_000, 150_000, 150_000]), 150_000);
+});
+
+test('suggests no fee for a student who takes a further class', () => {
+    assert.equal(suggestFeeKrw(['piano', 'art'], [150_000]), undefined);
 });

@@ -1,6 +1,7 @@
 import { addDays, MINUTE_MS, toInstant, toMonth } from '@madang/domain/dates';
 import { createFormatters } from '@madang/domain/formatters';
 import { buildInvoice, buildTuitionPlan } from '@madang/domain/test/builders';
+import { getMonthlyInvoiceId } from '@madang/domain/tuition/billing';
 
 import { createTestAcademy, TODAY } from '../support/academy';
 import { interceptRequest } from '../support/interceptRequest';
@@ -64,7 +65,7 @@ test('bills one program with a changed amount', async () => {
 test('includes a skipped student once their fee is set in the preview', async () => {
     const academy = await createTestAcademy();
     await academy.addStudent();
-    const phone = await openTuition(academy, 'Bill this month', 'No monthly fee set');
+    const phone = await openTuition(academy, 'Bill this month', 'Set a monthly fee');
 
     await phone.fillFields({
         'Monthly fee': '150000',
@@ -74,6 +75,33 @@ test('includes a skipped student once their fee is set in the preview', async ()
     await phone.pressControls('Save');
 
     await phone.expectText('₩140,000');
+});
+
+test('starts a new student’s plan from the fee of their classmates', async () => {
+    const academy = await createTestAcademy();
+    const { student } = await academy.addClassWithStudents(['Ara', 'Bom']);
+    await academy.addDocument(
+        'tuitionPlans',
+        buildTuitionPlan({ student, monthlyFeeKrw: 170_000 }),
+    );
+
+    const phone = await openTuition(academy, 'Bill this month', 'Set a monthly fee');
+
+    expect(await phone.findByLabelText('Monthly fee')).toHaveDisplayValue('170,000');
+});
+
+test('offers the next month when this one is billed', async () => {
+    const academy = await createTestAcademy();
+    const student = await academy.addStudent();
+    await academy.addDocument('tuitionPlans', buildTuitionPlan({ student }));
+    await academy.addDocument(
+        'invoices',
+        buildInvoice({ id: getMonthlyInvoiceId(student.id, MONTH), student, dueDate: TODAY }),
+    );
+
+    const phone = await openTuition(academy, 'Bill this month', /^Go on to /);
+
+    await phone.expectText('Create 1 invoice');
 });
 
 test('charges a whole class', async () => {

@@ -9,14 +9,18 @@ const BillingLine = ({ line, billingMonth, onOpenSheet }) => {
     const { student, plan, skipReason, amountKrw } = line;
     const nameProps = { leading: <NameBadge name={student.name} />, title: student.name };
 
-    if (skipReason) {
+    if (skipReason === 'noPlan') {
         return (
             <ListRow
                 {...nameProps}
-                subtitle={t(`billing.skipReasons.${skipReason}`)}
-                onPress={skipReason === 'noPlan' ? () => onOpenSheet('plan', line) : undefined}
+                subtitle={t('plans.add')}
+                subtitleColor="primary"
+                onPress={() => onOpenSheet('plan', line)}
             />
         );
+    }
+    if (skipReason) {
+        return <ListRow {...nameProps} subtitle={t(`billing.skipReasons.${skipReason}`)} />;
     }
     return (
         <ListRow

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@madang/domain/dates';
+import { addMonths, MINUTE_MS } from '@madang/domain/dates';
 import { filterStudents } from '@madang/domain/students/search';
-import { previewBilling } from '@madang/domain/tuition/billingPreview';
+import { previewBilling, suggestTuitionPlan } from '@madang/domain/tuition/billingPreview';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
@@ -9,6 +9,7 @@ import { useState } from 'react';
 
 import {
     ActionBar,
+    Button,
     CardList,
     FilterChips,
     Footer,
@@ -33,11 +34,14 @@ import TuitionPlanSheet from './TuitionPlanSheet';
 
 const BILLING_TIMEOUT_MS = MINUTE_MS;
 
+const isAlreadyBilled = ({ skipReason }) => skipReason === 'alreadyBilled';
+
 const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
     const { t, formatKrw } = useText();
     const navigation = useNavigation();
     const { academyId, academy } = useMembership();
     const displayToast = useToastMessage();
+    const today = useToday();
     const sheet = useSheet();
     const [program, setProgram] = useState(null);
     const [amountOverrides, setAmountOverrides] = useState({});
@@ -49,11 +53,15 @@ const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
         },
     });
 
-    const programStudents = filterStudents(students, { program, classSessions, today: useToday() });
+    const programStudents = filterStudents(students, { program, classSessions, today });
     const [skippedLines, billedLines] = partition(
         previewBilling({ ...data, billingMonth, students: programStudents, amountOverrides }),
         'skipReason',
     );
+    const [unpricedLines, otherSkippedLines] = partition(skippedLines, { skipReason: 'noPlan' });
+    const isFullyBilled = billedLines.length === 0 && skippedLines.some(isAlreadyBilled);
+    const nextMonth = addMonths(billingMonth, 1);
+
     const createInvoices = () =>
         action.run({
             academyId,
@@ -65,7 +73,11 @@ const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
         <>
             <HeroCard
                 caption={t('tuition.monthlyTuition', { month: billingMonth })}
-                title={formatKrw(sumBy(billedLines, 'amountKrw'))}
+                title={
+                    isFullyBilled
+                        ? t('billing.skipReasons.alreadyBilled')
+                        : formatKrw(sumBy(billedLines, 'amountKrw'))
+                }
             />
             <FilterChips
                 options={[
@@ -82,14 +94,9 @@ const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
             <CardList
                 header={header}
                 sections={[
+                    { key: 'unpriced', data: unpricedLines },
                     { key: 'billed', data: billedLines },
-                    {
-                        key: 'skipped',
-                        data: sortBy(
-                            skippedLines,
-                            ({ skipReason }) => skipReason === 'alreadyBilled',
-                        ),
-                    },
+                    { key: 'skipped', data: sortBy(otherSkippedLines, isAlreadyBilled) },
                 ]}
                 renderSectionHeader={(section) => (
                     <Section
@@ -110,16 +117,23 @@ const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
                 }
             />
             <Footer>
-                <ActionBar
-                    action={action}
-                    label={
-                        billedLines.length > 0
-                            ? t('billing.create', { count: billedLines.length })
-                            : t('billing.empty')
-                    }
-                    isDisabled={billedLines.length === 0}
-                    onPress={createInvoices}
-                />
+                {isFullyBilled ? (
+                    <Button
+                        label={t('billing.openMonth', { month: nextMonth })}
+                        onPress={() => navigation.setParams({ month: nextMonth })}
+                    />
+                ) : (
+                    <ActionBar
+                        action={action}
+                        label={
+                            billedLines.length > 0
+                                ? t('billing.create', { count: billedLines.length })
+                                : t('billing.empty')
+                        }
+                        isDisabled={billedLines.length === 0}
+                        onPress={createInvoices}
+                    />
+                )}
             </Footer>
             {sheet.name === 'amount' && (
                 <AmountSheet
@@ -131,7 +145,15 @@ const BillingPreview = ({ billingMonth, students, classSessions, ...data }) => {
                 />
             )}
             {sheet.name === 'plan' && (
-                <TuitionPlanSheet student={sheet.subject.student} onClose={sheet.close} />
+                <TuitionPlanSheet
+                    student={sheet.subject.student}
+                    suggestedPlan={suggestTuitionPlan(sheet.subject.student, {
+                        ...data,
+                        students,
+                        today,
+                    })}
+                    onClose={sheet.close}
+                />
             )}
         </>
     );
@@ -148,7 +170,7 @@ const BillingScreen = ({ route }) => {
     return (
         <Screen title={t('billing.title')}>
             <LiveContent subscription={subscription}>
-                {(data) => <BillingPreview {...data} billingMonth={month} />}
+                {(data) => <BillingPreview key={month} {...data} billingMonth={month} />}
             </LiveContent>
         </Screen>
     );

@@ -1,6 +1,7 @@
 import { joinDetails } from '@madang/domain/formatters';
 import { isInvoiceOpen, isInvoicePayable } from '@madang/domain/tuition/invoices';
 import { canRevertPayment, getRefundableKrw } from '@madang/domain/tuition/payments';
+import { useNavigation } from '@react-navigation/native';
 
 import {
     Button,
@@ -40,10 +41,24 @@ const SHEETS = {
 
 const InvoiceActions = ({ invoice }) => {
     const { t, formatKrw } = useText();
+    const navigation = useNavigation();
     const sheet = useSheet();
     const isUnconfirmed = useIsConfirmationOverdue(invoice);
     const hasRefundDue = invoice.refundDueKrw > 0;
     const OpenSheet = SHEETS[sheet.name];
+    const refundButtonProps = {
+        label: t('tuition.recordRefund'),
+        onPress: () => sheet.open('refund'),
+    };
+
+    const getMainButtonProps = () => {
+        if (hasRefundDue) {
+            return refundButtonProps;
+        }
+        return isInvoiceOpen(invoice)
+            ? { label: t('tuition.recordPayment'), onPress: () => sheet.open('payment') }
+            : { label: t('common.done'), onPress: navigation.goBack };
+    };
 
     return (
         <>
@@ -77,6 +92,9 @@ const InvoiceActions = ({ invoice }) => {
                 )}
                 <InvoiceDetails invoice={invoice} />
                 {invoice.status === 'paid' && <ShareReceiptButton invoice={invoice} />}
+                {getRefundableKrw(invoice) > 0 && !hasRefundDue && (
+                    <Button variant="secondary" {...refundButtonProps} />
+                )}
                 {canRevertPayment(invoice) && (
                     <Button
                         variant="destructiveText"
@@ -99,23 +117,9 @@ const InvoiceActions = ({ invoice }) => {
                     />
                 )}
             </ScrollBody>
-            {isInvoiceOpen(invoice) && (
-                <Footer>
-                    <Button
-                        label={t('tuition.recordPayment')}
-                        onPress={() => sheet.open('payment')}
-                    />
-                </Footer>
-            )}
-            {getRefundableKrw(invoice) > 0 && (
-                <Footer>
-                    <Button
-                        variant={hasRefundDue ? 'primary' : 'secondary'}
-                        label={t('tuition.recordRefund')}
-                        onPress={() => sheet.open('refund')}
-                    />
-                </Footer>
-            )}
+            <Footer>
+                <Button {...getMainButtonProps()} />
+            </Footer>
             {OpenSheet && <OpenSheet invoice={invoice} onClose={sheet.close} />}
         </>
     );

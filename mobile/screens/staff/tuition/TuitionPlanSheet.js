@@ -14,9 +14,13 @@ const EMPTY_PLAN = {
     billingDay: DEFAULT_BILLING_DAY,
 };
 
-const TuitionPlanSheet = ({ student, plan, onRemove, onClose }) => {
+/** Edits `plan`, or creates one that starts from the fields of `suggestedPlan`. */
+const TuitionPlanSheet = ({ student, plan, suggestedPlan, onRemove, onClose }) => {
     const { t } = useText();
-    const form = useSchemaForm(tuitionPlanSchema, mapValues(plan ?? EMPTY_PLAN, String));
+    const form = useSchemaForm(
+        tuitionPlanSchema,
+        mapValues(plan ?? { ...EMPTY_PLAN, ...suggestedPlan }, String),
+    );
     const { control } = form;
 
     return (
