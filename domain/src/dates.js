@@ -83,3 +83,7 @@ export const toMinuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(ti
 
 /** Converts minutes after midnight to `HH:mm`. */
 export const toTimeOfDay = (minuteOfDay) => toInstant(minuteOfDay * MINUTE_MS).slice(11, 16);
+
+/** Returns the `HH:mm` that is `minuteCount` after `time`, and at most 23:59. */
+export const addMinutes = (time, minuteCount) =>
+    toTimeOfDay(Math.min(toMinuteOfDay(time) + minuteCount, toMinuteOfDay('23:59')));

@@ -1,5 +1,6 @@
 import {
     addDays,
+    addMinutes,
     addMonths,
     combineDateAndTime,
     getAge,
@@ -38,4 +39,9 @@ testFunction(listWeekDates, [
 testFunction(getAge, [
     ['2019-03-10', '2027-03-09', 7],
     ['2019-03-09', '2027-03-09', 8],
+]);
+
+testFunction(addMinutes, [
+    ['15:30', 90, '17:00'],
+    ['23:30', 60, '23:59'],
 ]);

@@ -1,4 +1,5 @@
 import { createTestAcademy, TODAY } from '../support/academy';
+import { pickTime } from '../support/flows';
 import { openScreen } from '../support/phone';
 
 test('creates one class for each selected weekday', async () => {
@@ -14,6 +15,25 @@ test('creates one class for each selected weekday', async () => {
 
     await phone.expectLabel('Piano B, Monday, 15:00–16:00');
     await phone.expectLabel('Piano B, Wednesday, 15:00–16:00');
+});
+
+test('moves a class’s end along with its start', async () => {
+    const { instructor } = await createTestAcademy();
+    const phone = await openScreen(instructor, 'Schedule', 'Add a class on Monday at 15:00');
+
+    await pickTime(phone, 'Start', '17:30');
+
+    await phone.expectLabel('End, 18:30');
+});
+
+test('keeps a picked end when the start changes', async () => {
+    const { instructor } = await createTestAcademy();
+    const phone = await openScreen(instructor, 'Schedule', 'Add a class on Monday at 15:00');
+    await pickTime(phone, 'End', '19:00');
+
+    await pickTime(phone, 'Start', '17:30');
+
+    await phone.expectLabel('End, 19:00');
 });
 
 test('warns about a room clash, and still saves', async () => {

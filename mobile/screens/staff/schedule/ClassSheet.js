@@ -1,9 +1,10 @@
 import { findRoomConflict } from '@madang/domain/classes/conflicts';
 import { classFormSchema } from '@madang/domain/classes/schemas';
-import { toMinuteOfDay, toTimeOfDay } from '@madang/domain/dates';
+import { addMinutes, toMinuteOfDay } from '@madang/domain/dates';
 import { isOperator } from '@madang/domain/members/roles';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -28,15 +29,12 @@ import { toTextOption } from '../../options';
 
 const DEFAULT_CAPACITY = 10;
 const DEFAULT_DURATION_MINUTES = 60;
-const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
 const getDefaultValues = (classSession, { academy, member }) => ({
     title: '',
     program: academy.programs[0],
     instructorId: member.authUserId,
-    end: toTimeOfDay(
-        Math.min(toMinuteOfDay(classSession.start) + DEFAULT_DURATION_MINUTES, LAST_MINUTE_OF_DAY),
-    ),
+    end: addMinutes(classSession.start, DEFAULT_DURATION_MINUTES),
     room: '',
     planNote: '',
     ...classSession,
@@ -91,7 +89,15 @@ const ClassSheet = ({ classSession, onClose }) => {
     const draftId = useDraftId();
     const form = useSchemaForm(classFormSchema, getDefaultValues(classSession, membership));
     const { control } = form;
+    const [hasPickedEnd, setHasPickedEnd] = useState(false);
     const isNew = !classSession.id;
+
+    const keepDuration = (start, previousStart) => {
+        const durationMinutes = toMinuteOfDay(form.getValues('end')) - toMinuteOfDay(previousStart);
+        if (!hasPickedEnd) {
+            form.setValue('end', addMinutes(start, durationMinutes));
+        }
+    };
 
     const listCandidates = ({ weekdays, ...fields }) =>
         weekdays.map((weekday) => ({
@@ -128,8 +134,18 @@ const ClassSheet = ({ classSession, onClose }) => {
                 )}
             </FormField>
             <FieldPair>
-                <TimeField control={control} name="start" label={t('fields.start')} />
-                <TimeField control={control} name="end" label={t('fields.end')} />
+                <TimeField
+                    control={control}
+                    name="start"
+                    label={t('fields.start')}
+                    onValueChange={keepDuration}
+                />
+                <TimeField
+                    control={control}
+                    name="end"
+                    label={t('fields.end')}
+                    onValueChange={() => setHasPickedEnd(true)}
+                />
             </FieldPair>
             <FieldPair>
                 <TextField control={control} name="room" label={t('fields.room')} />
