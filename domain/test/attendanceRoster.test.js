@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getMakeUpRefusal } from '../src/attendance/makeUps.js';
-import { buildRoster, listExpectedRows } from '../src/attendance/roster.js';
+import { buildRoster, findNextRow, listExpectedRows } from '../src/attendance/roster.js';
+import { combineDateAndTime } from '../src/dates.js';
 import {
     buildAbsenceReport,
     buildAttendanceRow,
@@ -100,5 +101,20 @@ for (const [description, changes, expectedRefusal] of [
         };
 
         assert.equal(getMakeUpRefusal({ ...slot, ...changes }), expectedRefusal);
+    });
+}
+
+for (const [time, expectedDate] of [
+    ['10:00', TUESDAY],
+    ['15:01', '2027-03-11'],
+]) {
+    test(`finds the next class on ${expectedDate} at ${time} on ${TUESDAY}`, () => {
+        const rows = [TUESDAY, '2027-03-11'].map((date) => ({
+            date,
+            start: '15:00',
+            state: 'expected',
+        }));
+
+        assert.equal(findNextRow(rows, combineDateAndTime(TUESDAY, time)).date, expectedDate);
     });
 }

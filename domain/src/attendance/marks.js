@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../dates.js';
+import { countDaysBetween, toKoreaDate } from '../dates.js';
 
 const INSTRUCTOR_EDIT_WINDOW_DAYS = 7;
 
@@ -30,3 +30,6 @@ export const isNewerMark = (mark, row) => {
 /** Returns whether `row` already holds `mark`, as it does when a response was lost. */
 export const isRedeliveredMark = (mark, row) =>
     mark.markedBy === row.markedBy && mark.tappedAt === row.tappedAt && mark.state === row.state;
+
+/** A mark from a later date is a correction, so its time is not the time of arrival. */
+export const isMarkedOnItsDate = ({ date, markedAt }) => toKoreaDate(markedAt) === date;

@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { isHeldOnDate } from '../classes/occurrences.js';
-import { isDateInRange } from '../dates.js';
+import { combineDateAndTime, isDateInRange } from '../dates.js';
 import { isEnrolledOnDate, isOnLeave } from '../students/enrollments.js';
 import { createAttendanceRow } from './rows.js';
 
@@ -84,3 +84,10 @@ export const buildRoster = (sources) => {
         ['start', 'classTitle', 'classId', 'studentName', 'studentId'],
     );
 };
+
+/** Returns the first of `rosterRows`, which are in order, that is expected and starts after `instant`. */
+export const findNextRow = (rosterRows, instant) =>
+    rosterRows.find(
+        ({ date, start, state }) =>
+            state === 'expected' && combineDateAndTime(date, start) > instant,
+    );

@@ -1,7 +1,7 @@
 import { CATEGORIES_BY_TYPE } from '@madang/domain/notifications/categories';
 import { StyleSheet } from 'react-native';
 
-import { HintText, IconTile, ListRow, Stack, StatusPill } from '../../components';
+import { AppText, HintText, IconTile, ListRow, Stack } from '../../components';
 import { useOpenNotification } from '../../src/hooks/useOpenNotification';
 import { useText } from '../../src/hooks/useText';
 import { CATEGORY_APPEARANCE } from '../../src/theme/statuses';
@@ -20,12 +20,16 @@ const InboxRow = ({ notification, timeText }) => {
             leading={<IconTile {...getAppearance(notification)} />}
             title={notification.title}
             subtitle={notification.body}
-            subtitleLineCount={2}
+            subtitleLineCount={4}
             trailing={
                 <Stack gap="xs" style={styles.status}>
-                    <HintText variant="caption">{timeText}</HintText>
+                    <HintText variant="caption" isCompact>
+                        {timeText}
+                    </HintText>
                     {notification.readAt === null && (
-                        <StatusPill tone="primary" label={t('inbox.unread')} />
+                        <AppText variant="captionBold" color="primary" isCompact>
+                            {t('inbox.unread')}
+                        </AppText>
                     )}
                 </Stack>
             }

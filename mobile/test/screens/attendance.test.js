@@ -1,4 +1,4 @@
-import { addDays, getWeekday, toMonth } from '@madang/domain/dates';
+import { addDays, combineDateAndTime, getWeekday, toMonth } from '@madang/domain/dates';
 import { createFormatters } from '@madang/domain/formatters';
 import { buildAttendanceRow } from '@madang/domain/test/builders';
 import { fireEvent } from '@testing-library/react-native';
@@ -119,6 +119,20 @@ test('tells an instructor why a day older than 7 days is locked', async () => {
 
     await phone.expectText(/Only an operator can change it/);
     expect(phone.getByLabelText('Ara, Expected')).toBeDisabled();
+});
+
+test('shows a parent no arrival time for a mark that was made on another date', async () => {
+    const academy = await createTestAcademy();
+    const { classSession, student } = await academy.addClassWithStudents(['Doyun Kim']);
+    const markedAt = combineDateAndTime(addDays(TODAY, 1), '11:00');
+    await academy.addDocument(
+        'attendance',
+        buildAttendanceRow({ classSession, student, date: TODAY, state: 'present', markedAt }),
+    );
+
+    const phone = await openScreen(academy.parent, 'Today');
+
+    await phone.expectText('Present');
 });
 
 test('shows a parent the month’s totals', async () => {

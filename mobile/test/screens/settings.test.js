@@ -106,6 +106,26 @@ test('fills in the parent’s details when applying for a sibling', async () => 
     expect(await phone.findByLabelText('Mobile number')).toHaveDisplayValue('010-0000-0117');
 });
 
+test('shows a sibling’s application on Today', async () => {
+    const academy = await createTestAcademy();
+    await academy.addStudent();
+    const phone = await openScreen(academy.parent, 'Settings', 'Apply for a sibling');
+    await phone.fillFields({ 'Child’s name': 'Sua Kim', 'Birth date': '20201103' });
+    await phone.pressControls(
+        'Next',
+        /legal guardian/,
+        'Next',
+        'Tuesday',
+        'Submit application',
+        'Done',
+    );
+
+    await phone.openTab('Today');
+
+    await phone.expectText('Report an absence');
+    await phone.expectText('Submitted');
+});
+
 test('replaces the first calendar export with the second', async () => {
     const academy = await createTestAcademy();
     await academy.addClassWithStudents(['Doyun Kim'], { start: '15:00' });

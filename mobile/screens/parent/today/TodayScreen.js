@@ -1,5 +1,6 @@
+import { findNextRow } from '@madang/domain/attendance/roster';
 import { listScheduleEntries } from '@madang/domain/classes/scheduleEntries';
-import { addDays, toKoreaDate } from '@madang/domain/dates';
+import { addDays, combineDateAndTime, toKoreaDate } from '@madang/domain/dates';
 import { joinDetails } from '@madang/domain/formatters';
 import { findNewestRide } from '@madang/domain/shuttle/rides';
 
@@ -19,7 +20,8 @@ import { useMembership } from '../../../src/hooks/useMembership';
 import { useStudentAgenda } from '../../../src/hooks/useStudentAgenda';
 import { combineSubscriptions, useSubscription } from '../../../src/hooks/useSubscription';
 import { useText } from '../../../src/hooks/useText';
-import { useToday } from '../../../src/hooks/useTime';
+import { useCurrentTime, useToday } from '../../../src/hooks/useTime';
+import TrackedApplications from '../../apply/TrackedApplications';
 import DismissiblePermissionPrompt from '../../inbox/DismissiblePermissionPrompt';
 import InboxRow from '../../inbox/InboxRow';
 import ClosureNotice from '../../schedule/ClosureNotice';
@@ -35,7 +37,7 @@ const TodayContent = ({ rosterRows, rideEvents, openInvoices, news, ...agenda })
     const { academy, ownChildren } = useMembership();
     const today = useToday();
     const todayRows = rosterRows.filter(({ date }) => date === today);
-    const nextRow = rosterRows.find(({ date, state }) => date > today && state === 'expected');
+    const nextRow = findNextRow(rosterRows, combineDateAndTime(today, useCurrentTime()));
     const latestRides = ownChildren
         .map(({ id }) =>
             findNewestRide(
@@ -80,6 +82,7 @@ const TodayContent = ({ rosterRows, rideEvents, openInvoices, news, ...agenda })
             <AbsenceReports
                 reports={agenda.absenceReports.filter(({ endDate }) => endDate >= today)}
             />
+            <TrackedApplications />
             <DismissiblePermissionPrompt message={t('today.permissionReason')} />
             {news.length > 0 && (
                 <Section title={t('today.news')}>

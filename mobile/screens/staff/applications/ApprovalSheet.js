@@ -3,7 +3,7 @@ import { approvalSchema, contactConfirmationSchema } from '@madang/domain/admiss
 import map from 'lodash/map';
 import orderBy from 'lodash/orderBy';
 
-import { FormSheet, SelectField } from '../../../components';
+import { FormSheet, Notice, SelectField } from '../../../components';
 import { approveApplication } from '../../../src/api/applications';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useText } from '../../../src/hooks/useText';
@@ -53,7 +53,9 @@ const ApprovalSheet = ({ application, classSessions, routes, onClose }) => {
                 control={control}
                 name="classIds"
                 label={t('fields.classes')}
-                hint={t('applications.classesHint')}
+                hint={t('applications.classesHint', {
+                    times: application.preferredSlots.map(text.formatWeeklyTime).join(', '),
+                })}
                 options={listClassOptions(rankedClasses, text)}
                 emptyMessage={t('schedule.noClassesYet')}
             />
@@ -65,6 +67,9 @@ const ApprovalSheet = ({ application, classSessions, routes, onClose }) => {
                     hint={pickupAddress}
                     options={listStopOptions(routes, t('shuttle.decideLater'))}
                 />
+            )}
+            {needsShuttle && routes.length === 0 && (
+                <Notice tone="info" icon="van-passenger" message={t('applications.needsStop')} />
             )}
             <ContactConfirmation control={control} application={application} />
         </FormSheet>

@@ -1,3 +1,4 @@
+import { isMarkedOnItsDate } from '@madang/domain/attendance/marks';
 import {
     ATTENDANCE_STATES,
     getNextAttendanceState,
@@ -10,20 +11,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, ListRow, NameBadge } from '../../../components';
 import { useText } from '../../../src/hooks/useText';
+import { useToday } from '../../../src/hooks/useTime';
 import { RADII, SPACING, useToneBackground } from '../../../src/theme';
 import { ATTENDANCE_APPEARANCE } from '../../../src/theme/statuses';
 import { describeRowKind } from '../../student/describeRowKind';
 
-const describeMark = ({ state, markedAt, date, absenceReport }, t) => {
+const describeMark = ({ state, markedAt, date, absenceReport }, today, t) => {
     if (absenceReport) {
         return absenceReport.reason
             ? t('attendance.reportedReason', { reason: absenceReport.reason })
             : t('attendance.reported');
     }
     if (state === 'expected') {
-        return t('attendance.filters.unmarked');
+        return t(date < today ? 'attendance.neverMarked' : 'attendance.filters.unmarked');
     }
-    if (toKoreaDate(markedAt) !== date) {
+    if (!isMarkedOnItsDate({ date, markedAt })) {
         return t('attendance.markedOn', { date: toKoreaDate(markedAt) });
     }
     return t(hasEntered({ state }) ? 'attendance.arrivedAt' : 'attendance.markedAt', {
@@ -34,6 +36,7 @@ const describeMark = ({ state, markedAt, date, absenceReport }, t) => {
 /** Takes the row's fields as props, so that `memo` skips it while other rows change. */
 const AttendanceRow = memo(({ isUnsent, isLocked, onMark, onPickState, ...row }) => {
     const { t } = useText();
+    const today = useToday();
     const { tone, icon } = ATTENDANCE_APPEARANCE[row.state];
     const stateLabel = t(`attendance.states.${row.state}`);
     const stateActions = ATTENDANCE_STATES.map((name) => ({
@@ -42,7 +45,7 @@ const AttendanceRow = memo(({ isUnsent, isLocked, onMark, onPickState, ...row })
     }));
     const subtitle = joinDetails(
         describeRowKind(row, t),
-        isUnsent ? t('queue.waiting') : describeMark(row, t),
+        isUnsent ? t('queue.waiting') : describeMark(row, today, t),
     );
 
     return (

@@ -1,4 +1,5 @@
 import { classChangeSchema } from '@madang/domain/students/schemas';
+import sortBy from 'lodash/sortBy';
 
 import { DateField, FormSheet, SelectField } from '../../../components';
 import { reenrollStudent, updateStudent } from '../../../src/api/students';
@@ -48,7 +49,7 @@ const ClassChangeSheet = ({ student, classSessions, onClose }) => {
                 control={form.control}
                 name="classIds"
                 label={t('fields.classes')}
-                options={listClassOptions(classSessions, text)}
+                options={listClassOptions(sortBy(classSessions, 'title'), text)}
                 emptyMessage={t('schedule.noClassesYet')}
             />
             <DateField

@@ -1,21 +1,11 @@
 import { formatPhone } from '@madang/domain/formatters';
 import { getSeatClassIds } from '@madang/domain/students/enrollments';
-import { createStudentFormSchema, MAX_CONTACT_COUNT } from '@madang/domain/students/schemas';
+import { createStudentFormSchema } from '@madang/domain/students/schemas';
 import { useNavigation } from '@react-navigation/native';
 import omit from 'lodash/omit';
-import { useFieldArray } from 'react-hook-form';
+import sortBy from 'lodash/sortBy';
 
-import {
-    Button,
-    Card,
-    FormBody,
-    HintText,
-    LiveContent,
-    Screen,
-    Section,
-    SelectField,
-    TextField,
-} from '../../../components';
+import { FormBody, LiveContent, Screen, SelectField, TextField } from '../../../components';
 import { queryStudent, saveStudent, updateStudent } from '../../../src/api/students';
 import { useAction } from '../../../src/hooks/useAction';
 import { useClasses } from '../../../src/hooks/useClasses';
@@ -27,8 +17,7 @@ import { useToday } from '../../../src/hooks/useTime';
 import { useToastMessage } from '../../../src/hooks/useToastMessage';
 import ChildFields from '../../apply/ChildFields';
 import { listClassOptions } from '../../options';
-
-const EMPTY_CONTACT = { name: '', phone: '' };
+import ContactFields, { EMPTY_CONTACT } from './ContactFields';
 
 const getDefaultValues = (student, today) => {
     if (!student) {
@@ -47,47 +36,6 @@ const getDefaultValues = (student, today) => {
         classIds: getSeatClassIds(student.enrollments, today),
         contacts: unlinkedContacts.map(({ name, phone }) => ({ name, phone: formatPhone(phone) })),
     };
-};
-
-const ContactFields = ({ control, hasLinkedGuardians }) => {
-    const { t } = useText();
-    const { fields, append, remove } = useFieldArray({ control, name: 'contacts' });
-    return (
-        <Section title={t('students.guardians')}>
-            {hasLinkedGuardians && <HintText>{t('students.linkedGuardiansHint')}</HintText>}
-            {fields.map(({ id }, index) => (
-                <Card key={id}>
-                    <TextField
-                        control={control}
-                        name={`contacts.${index}.name`}
-                        kind="name"
-                        label={t('fields.parentName')}
-                    />
-                    <TextField
-                        control={control}
-                        name={`contacts.${index}.phone`}
-                        kind="phone"
-                        label={t('fields.phone')}
-                    />
-                    <Button
-                        isSmall
-                        variant="destructiveText"
-                        label={t('students.removeGuardian')}
-                        onPress={() => remove(index)}
-                    />
-                </Card>
-            ))}
-            {fields.length < MAX_CONTACT_COUNT && (
-                <Button
-                    isSmall
-                    variant="accent"
-                    icon="plus"
-                    label={t('students.addGuardian')}
-                    onPress={() => append(EMPTY_CONTACT)}
-                />
-            )}
-        </Section>
-    );
 };
 
 const StudentForm = ({ student, classSessions }) => {
@@ -120,7 +68,7 @@ const StudentForm = ({ student, classSessions }) => {
                     control={control}
                     name="classIds"
                     label={t('fields.classes')}
-                    options={listClassOptions(classSessions, text)}
+                    options={listClassOptions(sortBy(classSessions, 'title'), text)}
                     emptyMessage={t('schedule.noClassesYet')}
                 />
             )}
