@@ -19,7 +19,7 @@ export const scaleText = (fontScale) => {
     document.documentElement.style.fontSize = `${fontScale}rem`;
     document.dispatchEvent(new Event('visibilitychange'));
 
-    for (const element of document.querySelectorAll('#root :is(div, h1, input, textarea)[dir]')) {
+    for (const element of document.querySelectorAll('#root :is([dir], [dir] > span)')) {
         const scale = getElementScale(element);
         const { fontSize, lineHeight } = getComputedStyle(element);
         element.style.fontSize = `calc(${fontSize} * ${scale})`;

@@ -140,6 +140,7 @@ export const instructor = {
         run: OPEN_RUN,
         'rider-sheet': [...OPEN_RUN, /^김도윤 /],
         'add-rider': [...OPEN_RUN, 'shuttle.addRider'],
+        'run-undo': [...OPEN_RUN, /: (On board|탔어요)/],
         'run-cannot-end': [...OPEN_RUN, /: (Dropped off|내렸어요)/, 'shuttle.endRun'],
         'run-log': [OPEN_SHUTTLE, /day, |요일$/, 'common.previous.month', / 28/, /–/],
     },

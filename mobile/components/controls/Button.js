@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../../src/hooks/useRuntime';
 import { CONTROL_HEIGHT, RADII, SPACING, TOUCH_TARGET_SIZE, useColors } from '../../src/theme';
 import AppText from '../display/AppText';
 import Icon from '../display/Icon';
@@ -32,6 +33,7 @@ const Button = ({
     ...props
 }) => {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
     const tokens = isDisabled ? getDisabledTokens(VARIANTS[variant]) : VARIANTS[variant];
     const colorStyle = { backgroundColor: colors[tokens.fill], borderColor: colors[tokens.border] };
 
@@ -51,7 +53,7 @@ const Button = ({
             {...props}
         >
             {isBusy && <ActivityIndicator color={colors[tokens.text]} />}
-            {icon && !isBusy && <Icon name={icon} size={18} color={tokens.text} />}
+            {icon && !isBusy && !hasLargeText && <Icon name={icon} size={18} color={tokens.text} />}
             <AppText
                 variant={isSmall ? 'secondaryBold' : 'bodyBold'}
                 color={tokens.text}

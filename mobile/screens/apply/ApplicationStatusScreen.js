@@ -71,9 +71,7 @@ const StatusDetails = ({ applicationStatus }) => {
                     title={t(`apply.statusTitles.${status}`, { name: childName })}
                     message={t(`apply.statusMessages.${messageKey}`, { academyName })}
                 />
-                {isApplicationPending(applicationStatus) && (
-                    <PermissionPrompt message={t('apply.permissionReason')} />
-                )}
+
                 {inviteCode && (
                     <CodeCard label={t('invites.code')} code={formatInviteCode(inviteCode)} />
                 )}
@@ -83,7 +81,9 @@ const StatusDetails = ({ applicationStatus }) => {
                     <ValueRow label={t('academy.title')} value={academyName} />
                     {rejectReason && <ValueRow label={t('fields.reason')} value={rejectReason} />}
                 </RowGroup>
-                {!isApplicationPending(applicationStatus) && (
+                {isApplicationPending(applicationStatus) ? (
+                    <PermissionPrompt message={t('apply.permissionReason')} />
+                ) : (
                     <Button
                         isSmall
                         variant="neutralText"

@@ -9,6 +9,7 @@ import {
     FormBody,
     Intro,
     Screen,
+    ScrollBody,
     StateMessage,
     TextField,
 } from '../../components';
@@ -56,25 +57,27 @@ const PasswordResetScreen = ({ navigation, route }) => {
     }
     return (
         <Screen title={t('auth.resetPassword')}>
-            <StateMessage
-                icon="email-check-outline"
-                tone="success"
-                title={t('auth.resetSent')}
-                message={t('auth.resetSentHint', { email: sentEmail.email })}
-            >
-                <ActionFailure action={action} />
-                <Button
-                    variant="text"
-                    label={
-                        remainingSeconds > 0
-                            ? t('auth.resendIn', { remainingSeconds })
-                            : t('auth.resend')
-                    }
-                    isBusy={action.isBusy}
-                    isDisabled={remainingSeconds > 0 || action.isUnavailable}
-                    onPress={() => sendEmail(sentEmail)}
-                />
-            </StateMessage>
+            <ScrollBody>
+                <StateMessage
+                    icon="email-check-outline"
+                    tone="success"
+                    title={t('auth.resetSent')}
+                    message={t('auth.resetSentHint', { email: sentEmail.email })}
+                >
+                    <ActionFailure action={action} />
+                    <Button
+                        variant="text"
+                        label={
+                            remainingSeconds > 0
+                                ? t('auth.resendIn', { remainingSeconds })
+                                : t('auth.resend')
+                        }
+                        isBusy={action.isBusy}
+                        isDisabled={remainingSeconds > 0 || action.isUnavailable}
+                        onPress={() => sendEmail(sentEmail)}
+                    />
+                </StateMessage>
+            </ScrollBody>
             <Footer>
                 <Button label={t('auth.backToSignIn')} onPress={navigation.goBack} />
             </Footer>

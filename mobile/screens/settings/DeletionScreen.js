@@ -1,7 +1,15 @@
 import { getErasureDate } from '@madang/domain/privacy/retention';
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionBar, Footer, LiveContent, Screen, StateMessage, StatusPill } from '../../components';
+import {
+    ActionBar,
+    Footer,
+    LiveContent,
+    Screen,
+    ScrollBody,
+    StateMessage,
+    StatusPill,
+} from '../../components';
 import { cancelDeletion, queryAcademiesToClose, queryDeletionRequest } from '../../src/api/privacy';
 import { useAction } from '../../src/hooks/useAction';
 import { useAccount } from '../../src/hooks/useRuntime';
@@ -23,18 +31,24 @@ const PendingDeletion = ({ request }) => {
 
     return (
         <>
-            <StateMessage
-                icon="delete-clock-outline"
-                tone="warning"
-                title={t('deletion.pending')}
-                message={t('deletion.pendingHint', { date: getErasureDate(request.requestedAt) })}
-            >
-                <StatusPill
-                    label={t(
-                        request.includesChildren ? 'deletion.withChildren' : 'deletion.accountOnly',
-                    )}
-                />
-            </StateMessage>
+            <ScrollBody>
+                <StateMessage
+                    icon="delete-clock-outline"
+                    tone="warning"
+                    title={t('deletion.pending')}
+                    message={t('deletion.pendingHint', {
+                        date: getErasureDate(request.requestedAt),
+                    })}
+                >
+                    <StatusPill
+                        label={t(
+                            request.includesChildren
+                                ? 'deletion.withChildren'
+                                : 'deletion.accountOnly',
+                        )}
+                    />
+                </StateMessage>
+            </ScrollBody>
             <Footer>
                 <ActionBar action={action} label={t('deletion.cancel')} onPress={action.run} />
             </Footer>

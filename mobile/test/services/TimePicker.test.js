@@ -18,7 +18,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.useFakeTimers();
 
 const isAndroid = Platform.OS === 'android';
-const runtime = { interfaceStore: createStore(() => ({ sheetIds: [] })) };
+const runtime = {
+    statusStore: createStore(() => ({ fontScale: 1 })),
+    interfaceStore: createStore(() => ({ sheetIds: [] })),
+};
 const i18n = createAppTranslator('en');
 const recordCall = jest.fn();
 

@@ -13,7 +13,6 @@ import {
     MonthPager,
     Row,
     SegmentBar,
-    Stack,
     StatusPill,
 } from '../../../components';
 import { queryCollectedByMonth, queryMonthTotals } from '../../../src/api/tuition';
@@ -64,17 +63,18 @@ const CollectionChart = ({ history }) => {
 
 const Totals = ({ totals: { collectedKrw, outstandingKrw, overdueKrw }, history }) => {
     const { t, formatKrw } = useText();
+    const styles = useStyles(createStyles);
     const billedKrw = collectedKrw + outstandingKrw;
     return (
         <>
-            <Row>
-                <Stack gap={null} isFlexible>
+            <Row isWrapping>
+                <View style={styles.collected}>
                     <HintText>{t('tuition.collected')}</HintText>
-                    <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit isCompact>
+                    <AppText variant="figure" isCompact>
                         {formatKrw(collectedKrw)}
                     </AppText>
                     <HintText>{t('tuition.ofBilled', { amountKrw: billedKrw })}</HintText>
-                </Stack>
+                </View>
                 <CollectionChart history={history} />
             </Row>
             <SegmentBar
@@ -138,6 +138,7 @@ const MonthSummary = ({ month, onMonthChange, invoices }) => {
 };
 
 const createStyles = (colors) => ({
+    collected: { flexGrow: 1, maxWidth: '100%' },
     chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
     column: { alignItems: 'center', gap: 2 },
     bar: { width: 16, borderRadius: 5, backgroundColor: colors.primaryOutline },

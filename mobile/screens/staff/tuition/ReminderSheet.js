@@ -92,11 +92,8 @@ const ReminderSheet = ({ invoices, onClose }) => {
                             {listFamiliesWithoutApp(invoices, students).map((family) => (
                                 <ListRow
                                     key={family.key}
-                                    title={family.names}
-                                    subtitle={joinDetails(
-                                        formatKrw(family.amountKrw),
-                                        family.contact && formatPhone(family.contact.phone),
-                                    )}
+                                    title={joinDetails(family.names, formatKrw(family.amountKrw))}
+                                    subtitle={family.contact && formatPhone(family.contact.phone)}
                                     controls={
                                         <Button
                                             isSmall
