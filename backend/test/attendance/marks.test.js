@@ -136,6 +136,17 @@ test('acknowledges a redelivered mark and changes nothing', async () => {
     assert.deepEqual(await readRow(), row);
 });
 
+test('does not let a redelivered mark from a fast clock replace a later mark', async () => {
+    const fastMark = buildMark('present', { offsetMs: 10 * MINUTE_MS });
+    await saveMarks([fastMark]);
+    academy.clock.advanceTime(1000);
+    await saveMarks([buildMark('absent')], academy.operator);
+    academy.clock.advanceTime(1000);
+
+    assert.deepEqual(await saveMarks([fastMark]), ['superseded']);
+    assertFields(await readRow(), { state: 'absent' });
+});
+
 test('applies the marks on both sides of a rejected one', async () => {
     const results = await saveMarks([
         buildMark('present', { offsetMs: -1000 }),

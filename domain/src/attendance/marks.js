@@ -27,9 +27,8 @@ export const isNewerMark = (mark, row) => {
         : mark.markedAt > row.markedAt;
 };
 
-/** Returns whether `row` already holds `mark`, as it does when a response was lost. */
-export const isRedeliveredMark = (mark, row) =>
-    mark.markedBy === row.markedBy && mark.tappedAt === row.tappedAt && mark.state === row.state;
+/** Identifies a mark, or the mark on a row, so that its redelivery after a lost response is detected. */
+export const getMarkKey = ({ markedBy, tappedAt, state }) => `${markedBy}/${tappedAt}/${state}`;
 
 /** A mark from a later date is a correction, so its time is not the time of arrival. */
 export const isMarkedOnItsDate = ({ date, markedAt }) => toKoreaDate(markedAt) === date;

@@ -3,8 +3,10 @@ import min from 'lodash/min.js';
 import { occursOnDate } from '../classes/occurrences.js';
 import { getWeekday, toInstant, toKoreaDate } from '../dates.js';
 import { isEnrolledOnDate } from '../students/enrollments.js';
-import { getMarkRefusal, isNewerMark, isRedeliveredMark, NOTIFICATION_DELAY_MS } from './marks.js';
+import { getMarkKey, getMarkRefusal, isNewerMark, NOTIFICATION_DELAY_MS } from './marks.js';
 import { createAttendanceRow } from './rows.js';
+
+const MAX_CAPPED_MARK_COUNT = 10;
 
 /** A mark queued offline can arrive after its class has moved away from `previousWeekday`. */
 const wasHeldOnDate = (classSession, date) =>
@@ -19,6 +21,15 @@ const canCreateRow = ({ mark, classSession, student }) => {
         ? student.status === 'active'
         : isEnrolledOnDate(student, mark.classId, mark.date);
 };
+
+/**
+ * A mark from a fast clock is capped at the time of its delivery, so a redelivery would outrank the
+ * marks made in between. The row therefore keeps the keys of its latest capped marks.
+ */
+const listCappedMarkKeys = ({ cappedMarkKeys = [] }, update) =>
+    update.markedAt < update.tappedAt
+        ? [...cappedMarkKeys, getMarkKey(update)].slice(-MAX_CAPPED_MARK_COUNT)
+        : cappedMarkKeys;
 
 const rejectMark = (errorCode) => ({ result: { status: 'rejected', errorCode } });
 
@@ -45,10 +56,11 @@ export const resolveMark = ({ mark, member, serverInstant, storedRow, classSessi
         markedAt: min([mark.markedAt, serverInstant]),
         tappedAt: mark.markedAt,
     };
-    if (isRedeliveredMark(update, row)) {
+    const markKey = getMarkKey(update);
+    if (markKey === getMarkKey(row)) {
         return { result: { status: 'applied', errorCode: null, markedAt: row.markedAt } };
     }
-    if (!isNewerMark(update, row)) {
+    if (!isNewerMark(update, row) || row.cappedMarkKeys?.includes(markKey)) {
         return { result: { status: 'superseded', errorCode: null } };
     }
 
@@ -56,6 +68,12 @@ export const resolveMark = ({ mark, member, serverInstant, storedRow, classSessi
         date === today ? toInstant(Date.parse(serverInstant) + NOTIFICATION_DELAY_MS) : null;
     return {
         result: { status: 'applied', errorCode: null, markedAt: update.markedAt },
-        updatedRow: { ...row, ...update, kind: mark.kind ?? row.kind, notifyAt },
+        updatedRow: {
+            ...row,
+            ...update,
+            kind: mark.kind ?? row.kind,
+            notifyAt,
+            cappedMarkKeys: listCappedMarkKeys(row, update),
+        },
     };
 };
