@@ -45,10 +45,15 @@ const listBookedDates = async () =>
         .filter(({ kind }) => kind === 'makeUp')
         .map(({ date }) => date);
 
-test('books a make-up and notifies the family', async () => {
+test('books a make-up', async () => {
     await bookMakeUp(THURSDAY);
 
     assert.deepEqual(await listBookedDates(), [THURSDAY]);
+});
+
+test('notifies the family of a booked make-up', async () => {
+    await bookMakeUp(THURSDAY);
+
     assert.deepEqual(await academy.listInbox(academy.parent), ['makeUpBooked']);
 });
 
@@ -87,12 +92,19 @@ test('replaces a make-up whose class is no longer held', async () => {
     assert.deepEqual(await listBookedDates(), [NEXT_THURSDAY]);
 });
 
-test('cancels a make-up and notifies the family', async () => {
+test('cancels a make-up', async () => {
     await bookMakeUp(THURSDAY);
 
     await cancelMakeUp(THURSDAY);
 
     assert.deepEqual(await listBookedDates(), []);
+});
+
+test('notifies the family of a cancelled make-up', async () => {
+    await bookMakeUp(THURSDAY);
+
+    await cancelMakeUp(THURSDAY);
+
     assert.deepEqual(await academy.listInbox(academy.parent), ['makeUpBooked', 'makeUpCancelled']);
 });
 

@@ -69,12 +69,19 @@ for (const [description, startDate, endDate] of [
         ));
 }
 
-test('deletes a closure and notifies the families', async () => {
+test('deletes a closure', async () => {
     const cancellationId = await createCancellation(academy.operator);
 
     await academy.callAsOperator('deleteCancellation', { cancellationId });
 
     assert.deepEqual(await academy.listDocuments('classCancellations'), []);
+});
+
+test('notifies the families of a deleted closure', async () => {
+    const cancellationId = await createCancellation(academy.operator);
+
+    await academy.callAsOperator('deleteCancellation', { cancellationId });
+
     assert.deepEqual(await academy.listInbox(otherParent), [
         'academyClosed',
         'cancellationRemoved',

@@ -25,11 +25,16 @@ const runJobAfter = (durationMs) => {
     return academy.functions.eraseExpiredData.run();
 };
 
-test('marks the member and notifies the operator of a request', async () => {
+test('stores the time of a request on the member', async () => {
     await requestDeletion(academy.parent);
 
     const deletionRequestedAt = getCurrentInstant(academy.clock);
     assertFields(await readMember(academy.parent), { deletionRequestedAt });
+});
+
+test('notifies the operator of a request', async () => {
+    await requestDeletion(academy.parent);
+
     assert.deepEqual(await academy.listInbox(academy.operator), ['deletionRequested']);
 });
 

@@ -30,14 +30,21 @@ const changeInvoice = async (name, invoice, overrides) => {
     return readDocument('invoices', invoice.id);
 };
 
-test('creates an unpaid invoice, and notifies the family once on a retry', async () => {
+test('creates an unpaid invoice', async () => {
+    const invoice = await buildCharge();
+
+    await academy.callAsOperator('createInvoice', { invoice });
+
+    const expectedFields = { ...invoice, status: 'unpaid', billingMonth: '2027-04' };
+    assertFields(await readDocument('invoices', invoice.id), expectedFields);
+});
+
+test('notifies the family once of a retried invoice', async () => {
     const invoice = await buildCharge();
 
     await academy.callAsOperator('createInvoice', { invoice });
     await academy.callAsOperator('createInvoice', { invoice });
 
-    const expectedFields = { ...invoice, status: 'unpaid', billingMonth: '2027-04' };
-    assertFields(await readDocument('invoices', invoice.id), expectedFields);
     assert.deepEqual(await academy.listInbox(academy.parent), ['invoiceCreated']);
 });
 

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { findInstructorConflict, findRoomConflict } from '../src/classes/conflicts.js';
-import { classSessionSchema } from '../src/classes/schemas.js';
+import { findInstructorConflict, findRoomConflict } from '../../src/classes/conflicts.js';
+import { classSessionSchema } from '../../src/classes/schemas.js';
 import {
     getHourRange,
     groupOverlappingClasses,
     sortByWeeklyOrder,
-} from '../src/classes/timetable.js';
-import { buildClassSession } from './support/builders.js';
-import { testFunction, testSchema } from './support/tables.js';
+} from '../../src/classes/timetable.js';
+import { buildClassSession } from '../support/builders.js';
+import { testFunction, testSchema } from '../support/tables.js';
 
 const existing = buildClassSession({ weekday: 2, start: '15:00', end: '16:00', room: 'Room 1' });
 

@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getMarkRefusal } from '../src/attendance/marks.js';
-import { overlayMarks } from '../src/attendance/overlay.js';
-import { resolveMark } from '../src/attendance/resolveMark.js';
-import { countAttendance, getNextAttendanceState } from '../src/attendance/states.js';
-import { combineDateAndTime } from '../src/dates.js';
+import { getMarkRefusal } from '../../src/attendance/marks.js';
+import { overlayMarks } from '../../src/attendance/overlay.js';
+import { resolveMark } from '../../src/attendance/resolveMark.js';
+import { countAttendance, getNextAttendanceState } from '../../src/attendance/states.js';
+import { combineDateAndTime } from '../../src/dates.js';
 import {
     buildAttendanceRow,
     buildClassSession,
     buildMember,
     buildStudent,
     TUESDAY,
-} from './support/builders.js';
-import { testFunction } from './support/tables.js';
+} from '../support/builders.js';
+import { testFunction } from '../support/tables.js';
 
 const SERVER_INSTANT = combineDateAndTime(TUESDAY, '15:00');
 

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { changeEnrollments } from '../src/students/enrollments.js';
+import { changeEnrollments } from '../../src/students/enrollments.js';
 import {
     groupGuardiansByFamily,
     linkGuardian,
     replaceUnlinkedContacts,
-} from '../src/students/guardians.js';
-import { matchesStudentSearch } from '../src/students/search.js';
-import { buildStudent } from './support/builders.js';
+} from '../../src/students/guardians.js';
+import { matchesStudentSearch } from '../../src/students/search.js';
+import { buildStudent } from '../support/builders.js';
 
 const GUARDIAN = { name: '서은지', phone: '01000000117', guardianId: 'guardian' };
 const GRANDMOTHER = { name: '박순자', phone: '01000000180', guardianId: null };

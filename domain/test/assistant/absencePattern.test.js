@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { findAbsencePattern } from '../src/assistant/absencePattern.js';
+import { findAbsencePattern } from '../../src/assistant/absencePattern.js';
 
 for (const [statesNewestFirst, expectedType] of [
     ['absent absent absent', 'consecutiveAbsences'],

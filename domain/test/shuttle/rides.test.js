@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { toInstant } from '../src/dates.js';
+import { toInstant } from '../../src/dates.js';
 import {
     findNearestGroup,
     groupRidersByClassTime,
     isReportedNotRiding,
-} from '../src/shuttle/riderGroups.js';
-import { DIRECTIONS, getRemainingUndoMs, getRideChanges } from '../src/shuttle/rides.js';
-import { getStopId } from '../src/shuttle/stops.js';
+} from '../../src/shuttle/riderGroups.js';
+import { DIRECTIONS, getRemainingUndoMs, getRideChanges } from '../../src/shuttle/rides.js';
+import { getStopId } from '../../src/shuttle/stops.js';
 import {
     buildAbsenceReport,
     buildRideEvent,
     buildShuttleRoute,
     buildStudent,
     TUESDAY,
-} from './support/builders.js';
-import { testFunction } from './support/tables.js';
+} from '../support/builders.js';
+import { testFunction } from '../support/tables.js';
 
 const getChangesAfter = (rideEvent, state, elapsedMs) =>
     getRideChanges(rideEvent, { state, at: toInstant(Date.parse(rideEvent.at) + elapsedMs) });

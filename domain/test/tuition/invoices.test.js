@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getDueDate, getPlanAmountKrw, getSkipReason } from '../src/tuition/billing.js';
-import { countOverdueDays } from '../src/tuition/invoices.js';
-import { applyRevert, canRevertPayment, getRefundableKrw } from '../src/tuition/payments.js';
-import { chargeSchema, tuitionPlanSchema } from '../src/tuition/schemas.js';
-import { buildInvoice, buildStudent, buildTuitionPlan, TUESDAY } from './support/builders.js';
-import { testFunction, testSchema } from './support/tables.js';
+import { getDueDate, getPlanAmountKrw, getSkipReason } from '../../src/tuition/billing.js';
+import { countOverdueDays } from '../../src/tuition/invoices.js';
+import { applyRevert, canRevertPayment, getRefundableKrw } from '../../src/tuition/payments.js';
+import { chargeSchema, tuitionPlanSchema } from '../../src/tuition/schemas.js';
+import { buildInvoice, buildStudent, buildTuitionPlan, TUESDAY } from '../support/builders.js';
+import { testFunction, testSchema } from '../support/tables.js';
 
 testSchema('a charge', chargeSchema, { dueDate: TUESDAY }, [
     [{ amountKrw: 0 }, 'amountKrw: invalidAmount'],

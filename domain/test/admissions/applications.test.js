@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { suggestPlacement } from '../src/admissions/placement.js';
-import { createApplicationSchema } from '../src/admissions/schemas.js';
-import { buildApplicationForm, buildClassSession, TUESDAY } from './support/builders.js';
-import { testSchema } from './support/tables.js';
+import { suggestPlacement } from '../../src/admissions/placement.js';
+import { createApplicationSchema } from '../../src/admissions/schemas.js';
+import { buildApplicationForm, buildClassSession, TUESDAY } from '../support/builders.js';
+import { testSchema } from '../support/tables.js';
 
 const schema = createApplicationSchema(TUESDAY);
 

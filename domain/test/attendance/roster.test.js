@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getMakeUpRefusal } from '../src/attendance/makeUps.js';
-import { buildRoster, findNextRow, listExpectedRows } from '../src/attendance/roster.js';
-import { combineDateAndTime } from '../src/dates.js';
+import { getMakeUpRefusal } from '../../src/attendance/makeUps.js';
+import { buildRoster, findNextRow, listExpectedRows } from '../../src/attendance/roster.js';
+import { combineDateAndTime } from '../../src/dates.js';
 import {
     buildAbsenceReport,
     buildAttendanceRow,
@@ -11,7 +11,7 @@ import {
     buildClassSession,
     buildStudent,
     TUESDAY,
-} from './support/builders.js';
+} from '../support/builders.js';
 
 const WEDNESDAY = '2027-03-10';
 
