@@ -12,10 +12,8 @@ import { createTranslate, runSteps, signInAs } from './steps.js';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
-const VIEWPORTS = [
-    { width: 390, height: 844 },
-    { width: 360, height: 640 },
-];
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const VIEWPORTS = [{ width: 390, height: 844 }, SMALL_VIEWPORT];
 const LARGE_FONT_SCALE = 1.5;
 const COLUMN_COUNT = 5;
 const SHOTS_PER_SHEET = 10;
@@ -34,7 +32,7 @@ export const VARIANTS = LANGUAGES.flatMap((language) => [
     {
         name: `${language}-large-text`,
         language,
-        viewport: VIEWPORTS[1],
+        viewport: SMALL_VIEWPORT,
         colorScheme: 'light',
         fontScale: LARGE_FONT_SCALE,
     },
@@ -76,7 +74,7 @@ export const captureGroup = async (
     for (const [scenarioName, steps] of scenarios) {
         await page.unrouteAll();
         await page.context().setOffline(false);
-        await page.setViewportSize(VIEWPORTS[0]);
+        await page.setViewportSize(SMALL_VIEWPORT);
         await page.goto(PREVIEW_URL);
         await runSteps(context, steps).catch((error) => {
             console.error(`${groupName}/${scenarioName} (${language}) failed: ${error.message}`);

@@ -1,6 +1,7 @@
 /** Builders of the `options` of `SelectField`, `ChipField` and `FilterMenu`. */
 import { joinDetails } from '@madang/domain/formatters';
 import { listStops } from '@madang/domain/shuttle/stops';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
 import { NameBadge } from '../components';
@@ -23,7 +24,7 @@ export const listClassOptions = (classSessions, { formatWeeklyTime }) =>
         value: classSession.id,
         label: classSession.title,
         description: joinDetails(formatWeeklyTime(classSession), classSession.instructorName),
-        summary: joinDetails(classSession.title, formatWeeklyTime(classSession)),
+        summary: joinDetails(classSession.title, formatWeeklyTime(omit(classSession, 'end'))),
         badge: 'enrolledCount' in classSession && <SeatPill classSession={classSession} />,
     }));
 

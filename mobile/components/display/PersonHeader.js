@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import Row from '../layout/Row';
 import Stack from '../layout/Stack';
 import AppText from './AppText';
@@ -9,7 +11,7 @@ const PersonHeader = ({ name, details, trailing }) => (
         <NameBadge name={name} isLarge />
         <Stack gap={null} isFlexible>
             <Row isWrapping>
-                <AppText role="heading" variant="title">
+                <AppText role="heading" variant="title" isCompact style={styles.name}>
                     {name}
                 </AppText>
                 {trailing}
@@ -18,5 +20,7 @@ const PersonHeader = ({ name, details, trailing }) => (
         </Stack>
     </Row>
 );
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
 
 export default PersonHeader;

@@ -27,7 +27,7 @@ const SheetPanel = ({ title, message, list, footer, onClose, children }) => {
         <KeyboardAvoidingView
             aria-hidden={!isOnTop}
             behavior="padding"
-            style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
+            style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}
         >
             <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
                 <Pressable onPress={onClose} style={styles.backdrop} />

@@ -90,7 +90,7 @@ const RunStartForm = ({
         hasCheckedSeatBelts: false,
     });
     const { control } = form;
-    const [routeId, direction] = useWatch({ control, name: ['routeId', 'direction'] });
+    const { routeId, direction, studentIds } = useWatch({ control });
     const resetRiders = () => form.setValue('studentIds', suggestRiderIds(form.getValues()));
 
     const action = useAction(startShuttleRun, {
@@ -125,7 +125,11 @@ const RunStartForm = ({
                 }))}
                 onValueChange={resetRiders}
             />
-            <FormField control={control} name="studentIds">
+            <FormField
+                control={control}
+                name="studentIds"
+                label={t('shuttle.selectedRiders', { count: studentIds.length })}
+            >
                 {(field) => (
                     <RiderPicker
                         {...field}
