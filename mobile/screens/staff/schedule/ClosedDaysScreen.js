@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import {
     Button,
+    Footer,
     LiveContent,
     MenuRow,
     RowGroup,
@@ -43,11 +44,6 @@ const ClosedDaysScreen = () => {
                         emptyMessage={t('closures.empty')}
                     />
                 </Section>
-                <Button
-                    icon="plus"
-                    label={t('closures.add')}
-                    onPress={() => setDraft({ startDate: today, endDate: today, reason: '' })}
-                />
                 <Section title={t('closures.holidays')}>
                     <RowGroup emptyMessage={t('closures.noHolidays')}>
                         {openHolidays.map(({ name, ...range }) => (
@@ -69,6 +65,13 @@ const ClosedDaysScreen = () => {
     return (
         <Screen title={t('closures.title')}>
             <LiveContent subscription={subscription}>{renderLists}</LiveContent>
+            <Footer>
+                <Button
+                    icon="plus"
+                    label={t('closures.add')}
+                    onPress={() => setDraft({ startDate: today, endDate: today, reason: '' })}
+                />
+            </Footer>
             {draft && <ClosureSheet defaultValues={draft} onClose={() => setDraft(null)} />}
         </Screen>
     );
