@@ -4,6 +4,7 @@ import { listExpectedRows } from '@madang/domain/attendance/roster';
 import { createAttendanceRow } from '@madang/domain/attendance/rows';
 import { addDays, listDates, MINUTE_MS, toInstant } from '@madang/domain/dates';
 import { listEnrolledStudents } from '@madang/domain/students/enrollments';
+import { groupGuardiansByFamily } from '@madang/domain/students/guardians';
 import {
     buildAbsenceReport,
     buildApplication,
@@ -51,6 +52,8 @@ const ANNOUNCEMENTS = [
         body: '출발 5분 전까지 정류장에 나와 주세요. 타지 않는 날은 앱에서 미리 알려 주세요.',
     },
 ];
+
+const UNREAD_RATIOS = [0.4, 0.1];
 
 const PROGRESS_NOTES = [
     {
@@ -112,6 +115,26 @@ const generateMakeUp = ({ today, students, classSessions }, student, absence) =>
     return { ...createAttendanceRow({ ...slot, kind: 'makeUp' }), makeUpForId: absence.id };
 };
 
+/** The receipts come first, so that the trigger of an announcement finds its own and keeps it. */
+const generateAnnouncements = (context) => {
+    const { academyId, operator, students } = context;
+    const familyIds = groupGuardiansByFamily(students).map(([guardianId]) => guardianId);
+    const announcements = stampDocuments(context, 'announcement', ANNOUNCEMENTS).map((fields) => ({
+        ...fields,
+        authorId: operator.authUserId,
+        audience: 'academy',
+        audienceId: null,
+    }));
+    const announcementReceipts = announcements.map(({ id, createdAt }, index) => ({
+        id,
+        academyId,
+        createdAt,
+        familyCount: familyIds.length,
+        readFamilyIds: familyIds.slice(Math.ceil(familyIds.length * UNREAD_RATIOS[index])),
+    }));
+    return { announcementReceipts, announcements };
+};
+
 /** Returns what families and staff have told each other, and the make-up for today's reported absence. */
 export const generateMessages = (context) => {
     const { academyId, today, operator, instructors, students, classSessions } = context;
@@ -146,12 +169,7 @@ export const generateMessages = (context) => {
                 createdBy: operator.authUserId,
             }),
         ],
-        announcements: stampDocuments(context, 'announcement', ANNOUNCEMENTS).map((fields) => ({
-            ...fields,
-            authorId: operator.authUserId,
-            audience: 'academy',
-            audienceId: null,
-        })),
+        ...generateAnnouncements(context),
         progressNotes: stampDocuments(context, 'note', PROGRESS_NOTES).map(
             ({ studentIndex, ...fields }) => ({
                 ...fields,
