@@ -1,5 +1,6 @@
 import { JOIN_CODE_LENGTH } from '@madang/domain/fields';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import {
     AppText,
@@ -35,6 +36,15 @@ const JoinCodeScreen = ({ navigation, route }) => {
     const academy = data?.academy;
     const isUnknownCode = failure?.errorCode === 'unknownJoinCode';
 
+    const changeJoinCode = (text) => {
+        const typedCode = toTypedCode(text);
+        setJoinCode(typedCode);
+        // On a small screen, the keyboard covers the result of the lookup.
+        if (typedCode.length === JOIN_CODE_LENGTH) {
+            Keyboard.dismiss();
+        }
+    };
+
     return (
         <Screen title={t('apply.title')}>
             <ScrollBody gap="lg">
@@ -43,7 +53,7 @@ const JoinCodeScreen = ({ navigation, route }) => {
                     label={t('manage.joinCode')}
                     value={joinCode}
                     hasError={isUnknownCode}
-                    onChange={(text) => setJoinCode(toTypedCode(text))}
+                    onChange={changeJoinCode}
                 />
                 {failure && <Notice tone="error" message={describeFailure(failure)} />}
                 {failure && !isUnknownCode && (
