@@ -44,8 +44,9 @@ export const previewBilling = ({
  */
 export const suggestTuitionPlan = (student, { students, plans, today }) => {
     const getClassIds = ({ enrollments }) => getSeatClassIds(enrollments, today).sort();
+    const classIds = getClassIds(student);
     const classmateIds = map(
-        students.filter((other) => isEqual(getClassIds(other), getClassIds(student))),
+        students.filter((other) => isEqual(getClassIds(other), classIds)),
         'id',
     );
     const classmatePlans = plans.filter(({ studentId }) => classmateIds.includes(studentId));

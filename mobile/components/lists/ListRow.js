@@ -9,7 +9,7 @@ import Icon from '../display/Icon';
 
 /**
  * `trailing` is part of the row, and replaces the chevron of a row that can be pressed.
- * `controls` are buttons of their own beside it. `leading` is decorative, so large text replaces it.
+ * `controls` are buttons of their own beside it. `leading` is decorative, and omitted for large text.
  */
 const ListRow = ({
     leading,
