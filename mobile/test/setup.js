@@ -1,6 +1,7 @@
 import { Agent } from 'node:http';
 
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 import NodeHttpRequest from 'xhr2';
 
 // The emulator closes a connection after some responses, which would fail a request that reuses it.
@@ -22,6 +23,9 @@ const sendBeacon = (url) => {
     return true;
 };
 global.navigator = { ...global.navigator, sendBeacon };
+
+// The preset reports version 1000.0.0, for which React Navigation calls a deprecated API.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 configure({ asyncUtilTimeout: 30_000 });
 
