@@ -37,6 +37,4 @@ module.exports = {
     maxWorkers: 1,
     workerIdleMemoryLimit: '1500MB',
     testTimeout: 120_000,
-    // Firestore leaves a 45-second timer behind after terminate().
-    forceExit: true,
 };

@@ -1,4 +1,5 @@
 import { Agent } from 'node:http';
+import timers from 'node:timers';
 
 import { configure } from '@testing-library/react-native';
 import { Platform, ReactNativeVersion } from 'react-native';
@@ -23,6 +24,9 @@ const sendBeacon = (url) => {
     return true;
 };
 global.navigator = { ...global.navigator, sendBeacon };
+
+// Firestore leaves a 45-second timer behind after terminate(), which would delay Jest's exit.
+global.setTimeout = (...timerArguments) => timers.setTimeout(...timerArguments).unref();
 
 // The preset reports version 1000.0.0, for which React Navigation calls a deprecated API.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
