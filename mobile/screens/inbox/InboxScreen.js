@@ -33,6 +33,7 @@ const InboxScreen = () => {
         useSubscription({ notifications: queryInbox(member.authUserId, maxCount) }),
     );
     const action = useAction(markAllNotificationsRead);
+    const hasNotifications = subscription.data?.notifications.length > 0;
 
     const markAllRead = () => action.run({ memberships, readAt: getCurrentInstant(clock) });
     const buildSections = (notifications) =>
@@ -45,12 +46,14 @@ const InboxScreen = () => {
         <Screen
             title={t('inbox.title')}
             trailing={
-                <IconAction
-                    icon="check-all"
-                    label={t('inbox.markAllRead')}
-                    isDisabled={action.isUnavailable}
-                    onPress={markAllRead}
-                />
+                hasNotifications && (
+                    <IconAction
+                        icon="check-all"
+                        label={t('inbox.markAllRead')}
+                        isDisabled={action.isUnavailable}
+                        onPress={markAllRead}
+                    />
+                )
             }
         >
             <LiveContent subscription={subscription}>
