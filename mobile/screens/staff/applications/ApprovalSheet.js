@@ -64,7 +64,7 @@ const ApprovalSheet = ({ application, classSessions, routes, onClose }) => {
                     control={control}
                     name="shuttleStopId"
                     label={t('shuttle.pickupStop')}
-                    hint={pickupAddress}
+                    hint={t('applications.stopHint', { pickupAddress })}
                     options={listStopOptions(routes, t('shuttle.decideLater'))}
                 />
             )}
