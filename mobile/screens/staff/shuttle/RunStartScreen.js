@@ -9,6 +9,7 @@ import { findStudentStop } from '@madang/domain/shuttle/stops';
 import { useNavigation } from '@react-navigation/native';
 import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -73,24 +74,27 @@ const RunStartForm = ({
             (id) => !getExclusionReason(id),
         );
 
-    const { lastRouteId, lastDriverName } = sessionStore.getState();
-    const defaultRouteId = (routes.find(({ id }) => id === lastRouteId) ?? sortedRoutes[0])?.id;
-    const nextGroup = findNearestGroup(
-        DIRECTIONS.flatMap((value) => listGroups({ routeId: defaultRouteId, direction: value })),
-        currentTime,
-    );
-    const defaultRoute = {
-        routeId: defaultRouteId,
-        direction: nextGroup?.direction ?? 'toAcademy',
+    const getDefaultValues = () => {
+        const { lastRouteId, lastDriverName } = sessionStore.getState();
+        const routeId = (routes.find(({ id }) => id === lastRouteId) ?? sortedRoutes[0])?.id;
+        const groups = DIRECTIONS.flatMap((direction) => listGroups({ routeId, direction }));
+        const direction = findNearestGroup(groups, currentTime)?.direction ?? 'toAcademy';
+        return {
+            routeId,
+            direction,
+            studentIds: suggestRiderIds({ routeId, direction }),
+            driverName: lastDriverName,
+            hasCheckedSeatBelts: false,
+        };
     };
-    const form = useSchemaForm(runFormSchema, {
-        ...defaultRoute,
-        studentIds: suggestRiderIds(defaultRoute),
-        driverName: lastDriverName,
-        hasCheckedSeatBelts: false,
-    });
+
+    const [defaultValues] = useState(getDefaultValues);
+    const form = useSchemaForm(runFormSchema, defaultValues);
     const { control } = form;
-    const { routeId, direction, studentIds } = useWatch({ control });
+    const [routeId, direction, studentIds] = useWatch({
+        control,
+        name: ['routeId', 'direction', 'studentIds'],
+    });
     const resetRiders = () => form.setValue('studentIds', suggestRiderIds(form.getValues()));
 
     const action = useAction(startShuttleRun, {
