@@ -3,6 +3,7 @@
  * whose text starts the name, or a regular expression.
  */
 import { PORTS } from '@madang/dev/environment';
+import { updateAcademyDocuments } from '@madang/dev/seed/updateAcademyDocuments';
 import { createTranslator } from '@madang/domain/translation';
 import en from '@madang/mobile/src/i18n/en.json' with { type: 'json' };
 import ko from '@madang/mobile/src/i18n/ko.json' with { type: 'json' };
@@ -71,6 +72,11 @@ export const stallDatabase = ({ page }) =>
         (url) => url.port === String(PORTS.firestore),
         () => {},
     );
+
+export const updateDocuments =
+    (collection, changes) =>
+    ({ academy }) =>
+        updateAcademyDocuments(academy.academyId, collection, changes);
 
 export const chooseInCheckout =
     (action) =>

@@ -4,6 +4,7 @@ import {
     fillField,
     openTab,
     scrollToEnd,
+    updateDocuments,
     waitForText,
 } from '../steps.js';
 
@@ -26,6 +27,12 @@ const OPEN_STEP_THREE = [
 ];
 const OPEN_SETTINGS = openTab('settings.title');
 const OPEN_DELETION = [OPEN_SETTINGS, 'deletion.title'];
+
+const openDecidedApplication = (statusFields) => [
+    updateDocuments('applicationStatuses', statusFields),
+    /송아린/,
+    waitForText('fields.reference'),
+];
 
 export const guest = {
     scenarios: {
@@ -52,6 +59,15 @@ export const guest = {
         'apply-discard': [...OPEN_STEP_TWO, 'common.goBack'],
         'apply-sent': [...OPEN_STEP_THREE, 'apply.submit', waitForText('fields.reference')],
         'welcome-with-application': [],
+        'apply-approved': openDecidedApplication({
+            status: 'approved',
+            inviteCode: 'ABCDEFGHJKMN',
+        }),
+        'apply-invite-closed': openDecidedApplication({ status: 'approved', inviteCode: null }),
+        'apply-rejected': openDecidedApplication({
+            status: 'rejected',
+            rejectReason: '정원이 다 찼어요',
+        }),
         'invite-code': ['auth.haveInvite'],
         'sign-up': ['auth.haveInvite', fillField('invites.code', 'ABCD-EFGH-JKMN'), 'common.next'],
         'privacy-notice': ['auth.resumeJoin', 'settings.privacyNotice'],
@@ -61,6 +77,28 @@ export const guest = {
 export const nonMember = {
     role: 'nonMember',
     scenarios: { 'no-academy': [], 'join-invalid': ['auth.haveInvite', 'invites.join'] },
+};
+
+export const noClasses = {
+    role: 'parent',
+    prepareData: ({ academies, members, students }) => ({ academies, members, students }),
+    scenarios: {
+        'today-no-class': ['inbox.notNow'],
+        'shuttle-no-class': [openTab('shuttle.title')],
+        'today-sibling-application': [
+            OPEN_SETTINGS,
+            /sibling|형제자매/,
+            fillField('fields.childName', '김하윤'),
+            fillField('fields.birthDate', '20211103'),
+            'common.next',
+            'apply.consent',
+            'common.next',
+            /Tuesday|화요일/,
+            'apply.submit',
+            'common.done',
+            openTab('today.title'),
+        ],
+    },
 };
 
 export const parent = {

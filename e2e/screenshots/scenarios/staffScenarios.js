@@ -5,6 +5,7 @@ import {
     openTab,
     scrollToEnd,
     stallDatabase,
+    updateDocuments,
     waitForText,
 } from '../steps.js';
 
@@ -143,6 +144,33 @@ export const instructor = {
         'run-undo': [...OPEN_RUN, /: (On board|탔어요)/],
         'run-cannot-end': [...OPEN_RUN, /: (Dropped off|내렸어요)/, 'shuttle.endRun'],
         'run-log': [OPEN_SHUTTLE, /day, |요일$/, 'common.previous.month', / 28/, /–/],
+    },
+};
+
+export const newAcademy = {
+    role: 'operator',
+    prepareData: ({
+        academies: [academy],
+        members,
+        classSessions,
+        students: roster,
+        applications,
+    }) => ({
+        academies: [{ ...academy, bankAccount: null, createdAt: new Date().toISOString() }],
+        members,
+        classSessions,
+        students: roster.map((student) => ({ ...student, guardianIds: [] })),
+        applications,
+    }),
+    scenarios: {
+        'setup-steps': [],
+        'billing-no-fees': [...OPEN_TUITION, 'billing.title'],
+        'approval-no-route': [...OPEN_APPLICATION, 'applications.approveAndChoose'],
+        'render-error': [
+            updateDocuments('students', { contacts: null }),
+            ...OPEN_STUDENTS,
+            waitForText('errors.unexpected'),
+        ],
     },
 };
 
